@@ -152,6 +152,7 @@ CREATE TABLE "series" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"every_weeks" integer NOT NULL,
 	"count" integer NOT NULL,
+	"subtotal" bigint NOT NULL,
 	"total" bigint NOT NULL
 );
 --> statement-breakpoint

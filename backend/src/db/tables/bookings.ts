@@ -31,6 +31,7 @@ export const series = pgTable('series', {
   id: uuid().primaryKey().defaultRandom(),
   everyWeeks: integer().$type<1 | 2>().notNull(),
   count: integer().notNull(),
+  subtotal: bigint({ mode: 'number' }).notNull(),
   total: bigint({ mode: 'number' }).notNull(),
 });
 

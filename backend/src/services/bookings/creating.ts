@@ -104,6 +104,7 @@ async function place(tx: Tx, { clock }: Context, order: Placement): Promise<stri
       id: seriesId,
       everyWeeks: order.everyWeeks ?? weeksApart,
       count: slots.length,
+      subtotal: sumOf(slots, ({ price }) => price.subtotal),
       total: sumOf(slots, ({ price }) => price.total),
     });
   const threadId = await ensureThread(tx, space, guestId, now);

@@ -72,6 +72,6 @@ export async function listBookings(
     rows,
     filter.limit,
     (row) => [row.start.getTime(), row.id],
-    (row) => viewOfBooking(row, at),
+    (row) => viewOfBooking(row, userId, at),
   );
 }

@@ -13,7 +13,7 @@ import {
 import type { Booking, BookingRef, Series } from '@saleta/core/contracts/bookings';
 import { LIMITS } from '@saleta/core/limits';
 import { addDays, minuteOf } from '@saleta/core/time/calendar';
-import { localStampOf } from '@saleta/core/time/zone';
+import { localDateOf, localStampOf } from '@saleta/core/time/zone';
 import { type Placeholder, type SQL, and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/client';
@@ -70,13 +70,13 @@ export const viewColumns = {
   spacePhoto: sql<string | null>`(select photos->>0 from spaces where id = bookings.space_id)`,
   series: sql<
     Related['series']
-  >`(select json_build_object('everyWeeks', every_weeks, 'count', count, 'total', total) from series where id = bookings.series_id)`,
+  >`(select json_build_object('everyWeeks', every_weeks, 'count', count, 'subtotal', subtotal, 'total', total) from series where id = bookings.series_id)`,
   steps: sql<
     Related['steps']
   >`to_json(array(select json_build_array(step, actor, at) from booking_steps where booking_id = bookings.id))`,
 };
 
-export function viewOfBooking(row: BookingRow & Related, now: Date): Booking {
+export function viewOfBooking(row: BookingRow & Related, viewerId: string, now: Date): Booking {
   const status = statusAt(row, now);
   const expiresAt = isHold(status) ? row.expiresAt : null;
   const createdAt = row.createdAt.toISOString();
@@ -94,6 +94,7 @@ export function viewOfBooking(row: BookingRow & Related, now: Date): Booking {
     canCancel: mayTake('cancel', 'guest', row, now),
     freeCancellationUntil: freeCancellationLabel(row.timezone, row.start, now),
     paidAt: row.paidAt?.toISOString() ?? null,
+    paidOut: viewerId === row.hostId ? row.paidOut : undefined,
     acceptedAt: createdAt,
     createdAt,
     series: row.series && { ...row.series, position: row.position },
@@ -127,7 +128,7 @@ async function viewsBy(
   ).execute({ id });
   return rows
     .filter(({ guestId, hostId }) => userId === guestId || userId === hostId)
-    .map((row) => viewOfBooking(row, clock.now()));
+    .map((row) => viewOfBooking(row, userId, clock.now()));
 }
 
 export const getBooking = async (context: Context, userId: string, id: string): Promise<Booking> =>
@@ -136,10 +137,8 @@ export const getBooking = async (context: Context, userId: string, id: string): 
 export async function getSeries(context: Context, userId: string, id: string): Promise<Series> {
   const dates = await viewsBy('seriesId', context, userId, id);
   const last = found(dates.slice(-1));
-  return {
-    id,
-    bookings: dates,
-    total: last.series?.total ?? 0,
-    nextDate: addDays(last.date, 7 * (last.series?.everyWeeks ?? 1)),
-  };
+  const nextDate = addDays(last.date, 7 * (last.series?.everyWeeks ?? 1));
+  const opensOn = addDays(nextDate, -LIMITS.horizonDays);
+  const extendFrom = opensOn > localDateOf(last.timezone, context.clock.now()) ? opensOn : null;
+  return { id, bookings: dates, total: last.series?.total ?? 0, nextDate, extendFrom };
 }

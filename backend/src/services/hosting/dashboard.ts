@@ -51,7 +51,7 @@ export async function dashboardOf(context: Context, hostId: string): Promise<Das
     date,
     checklist: progress,
     requestCount: progress.requestCount,
-    requests: requests.map((row) => viewOfBooking(row, now)),
+    requests: requests.map((row) => viewOfBooking(row, hostId, now)),
     today,
     next: coming.items.filter((booking) => !today.includes(booking)).slice(0, SHOWN.next),
   };

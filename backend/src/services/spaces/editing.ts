@@ -1,6 +1,6 @@
-import { isExact } from '@saleta/core/contracts/search';
+import { certainPlace } from '@saleta/core/contracts/search';
 import { type Space, type SpaceChanges, photoPath } from '@saleta/core/contracts/spaces';
-import { distanceKm } from '@saleta/core/geo';
+
 import { LIMITS } from '@saleta/core/limits';
 import { Problem, invalidField } from '@saleta/core/problem';
 import type { Context } from '../../context';
@@ -14,13 +14,8 @@ import { insertSpace, saveSpace } from './saving';
 /** An address that comes with no pin gets one, but only from a street that is beyond doubt. */
 async function located(db: Db, changes: SpaceChanges): Promise<SpaceChanges> {
   if (!changes.address || changes.lat !== undefined || changes.lng !== undefined) return changes;
-  const [best, ...others] = (await geocode(db, changes.address)).filter(isExact);
-  if (
-    !best ||
-    others.some((other) => other.precision === best.precision && distanceKm(best, other) > 0.3)
-  )
-    return changes;
-  return { ...changes, lat: best.lat, lng: best.lng };
+  const place = certainPlace(await geocode(db, changes.address));
+  return place ? { ...changes, lat: place.lat, lng: place.lng } : changes;
 }
 
 /** An edit may reorder or drop a space's photos. Only an upload adds one. */

@@ -37,6 +37,10 @@ export function adviseOnHours(
     });
 }
 
+/** The first time at which another booking can start, after one that ends at `end`. */
+export const nextStartAfter = (end: string, cleaningMinutes: number): string =>
+  clockOfMinutes(floorToGrid(minutesOfClock(end) + cleaningMinutes + LIMITS.gridMinutes - 1));
+
 type ShiftTimes = Pick<Shift, 'start' | 'end'>;
 type ShiftSettings = Pick<Schedule, 'openingHours' | 'cleaningMinutes' | 'shifts'>;
 

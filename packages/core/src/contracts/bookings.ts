@@ -66,12 +66,15 @@ export const booking = bookingRef.extend({
   refundAmount: cents,
   earned: cents.describe('What the host has earned from it'),
   upcoming: cents.describe('What the host earns once it is completed'),
+  paidOut: cents
+    .optional()
+    .describe('How much of what she earned has been transferred. Only the host sees it'),
   termsVersion: z.string(),
   contractVersion: z.string(),
   acceptedAt: utc,
   seriesId: z.string().nullable(),
   series: z
-    .object({ position: z.number(), count: z.number(), everyWeeks, total: cents })
+    .object({ position: z.number(), count: z.number(), everyWeeks, subtotal: cents, total: cents })
     .nullable(),
   createdAt: utc,
 });
@@ -82,6 +85,10 @@ const series = z.object({
   bookings: z.array(booking),
   total: cents,
   nextDate: z.string().describe('Where a series that extends this one begins'),
+  extendFrom: z
+    .string()
+    .nullable()
+    .describe('When that date comes within the booking horizon, if it is not yet'),
 });
 export type Series = z.output<typeof series>;
 

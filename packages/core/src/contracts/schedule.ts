@@ -65,15 +65,13 @@ export const shift = z
   .refine(({ start, end }) => start < end, reports('ends_before_start', 'end'));
 export type Shift = z.output<typeof shift>;
 
-export const shifts = z
+export const shiftsCollide = (a: Shift, b: Shift): boolean =>
+  (fold(a.name) || a.name) === (fold(b.name) || b.name);
+
+const shifts = z
   .array(shift)
   .max(LIMITS.shifts)
-  .check(
-    noPairs<Shift>(
-      (a, b) => (fold(a.name) || a.name) === (fold(b.name) || b.name),
-      'shift_name_repeated',
-    ),
-  );
+  .check(noPairs(shiftsCollide, 'shift_name_repeated'));
 
 export const rate = z
   .object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { distanceKm } from '../geo';
 import { LIMITS } from '../limits';
 import { slotView } from './availability';
 import { endpoint } from './endpoint';
@@ -42,6 +43,15 @@ export type Place = z.output<typeof place>;
 /** Whether a place is exact enough to put a space on. */
 export const isExact = ({ precision }: Place): boolean =>
   precision === 'address' || precision === 'street';
+
+/** The best of some geocoded places, if it is a street and no equally good one lies elsewhere. */
+export function certainPlace(places: readonly Place[]): Place | undefined {
+  const [best, ...others] = places.filter(isExact);
+  return best &&
+    others.every((other) => other.precision !== best.precision || distanceKm(best, other) < 0.3)
+    ? best
+    : undefined;
+}
 
 export const searchApi = {
   spaces: endpoint({

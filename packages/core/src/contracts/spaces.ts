@@ -56,11 +56,13 @@ const withoutRepeats = (names: string[]): string[] =>
       name !== '' && names.findIndex((other) => fold(other) === fold(name)) === index,
   );
 
+export const facility = line(60);
+
 export const spaceFields = z.object({
   title: line(LIMITS.titleLength).min(1),
   specialty,
   description: text(LIMITS.longTextLength),
-  facilities: z.array(line(60)).max(LIMITS.facilities).transform(withoutRepeats),
+  facilities: z.array(facility).max(LIMITS.facilities).transform(withoutRepeats),
   capacity: z.int().min(1).max(LIMITS.maxCapacity),
   instantBook: z.boolean(),
   address: line(LIMITS.addressLength),

@@ -61,6 +61,10 @@ const PHRASES = {
     'Two periods on the same day overlap',
     'Dois períodos do mesmo dia se sobrepõem',
   ],
+  shift_needed: [
+    'A shift price needs a shift. Add one below',
+    'O preço por turno exige um turno. Adicione um abaixo',
+  ],
   shift_name_repeated: ['Another shift has this name', 'Outro turno já tem esse nome'],
   shift_unknown: [
     'A rate is for the shift “{value}”, which this space doesn’t have',
