@@ -1,0 +1,4 @@
+import { Closures } from '../../../../components/closures/Closures';
+import { editorScreen } from '../../../../components/editor/editor-screen';
+
+export default editorScreen(Closures);

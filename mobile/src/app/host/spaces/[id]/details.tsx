@@ -1,0 +1,4 @@
+import { DetailsForm } from '../../../../components/editor/DetailsForm';
+import { editorScreen } from '../../../../components/editor/editor-screen';
+
+export default editorScreen(DetailsForm);

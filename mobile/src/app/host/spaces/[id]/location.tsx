@@ -1,0 +1,4 @@
+import { LocationForm } from '../../../../components/editor/LocationForm';
+import { editorScreen } from '../../../../components/editor/editor-screen';
+
+export default editorScreen(LocationForm);
