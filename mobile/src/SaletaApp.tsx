@@ -1,4 +1,5 @@
 import './global.css';
+import './lib/no-eval';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';

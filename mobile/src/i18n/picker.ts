@@ -29,7 +29,7 @@ export const picker = {
     ],
     switch: ['Switch', 'Trocar'],
     repeat: ['Repeat', 'Repetir'],
-    every0: ['Once', 'Uma vez'],
+
     every1: ['Weekly', 'Semanal'],
     every2: ['Every 2 weeks', 'Quinzenal'],
     dates: ['Dates', 'Datas'],

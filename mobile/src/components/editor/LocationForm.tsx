@@ -22,12 +22,10 @@ import { TextField } from '../ui/TextField';
 import type { EditorProps } from './editor-screen';
 import { ZoneRow } from './ZoneRow';
 
-const schema = spaceFields
-  .pick({ lat: true, lng: true })
-  .extend({
-    address: spaceFields.shape.address.min(1),
-    timezone: spaceFields.shape.timezone.nullable(),
-  });
+const schema = spaceFields.pick({ lat: true, lng: true }).extend({
+  address: spaceFields.shape.address.min(1),
+  timezone: spaceFields.shape.timezone.nullable(),
+});
 
 const REACH_KM = { address: 0.3, street: 0.5, district: 1.5, city: 6 };
 const around = ({ lat, lng }: Point, radiusKm: number): Area => ({ lat, lng, radiusKm });

@@ -1,4 +1,4 @@
-import { distanceKm } from '@saleta/core/geo';
+import { type Point, distanceKm } from '@saleta/core/geo';
 import { LIMITS } from '@saleta/core/limits';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -14,8 +14,18 @@ import { Button } from '../ui/Button';
 import { RefreshCw } from '../ui/icons';
 import { Notice } from '../ui/Notice';
 
-/** Rooms this close share a building, and one pin hides the others. */
-const SAME_BUILDING_KM = 0.08;
+/** Pins closer than this share of the map's reach would cover each other, and become one. */
+const PIN_SHARE = 1 / 5;
+
+function inClusters<Pin extends Point>(pins: Pin[], withinKm: number): [Pin, ...Pin[]][] {
+  const clusters: [Pin, ...Pin[]][] = [];
+  for (const pin of pins) {
+    const near = clusters.find(([first]) => distanceKm(first, pin) < withinKm);
+    if (near) near.push(pin);
+    else clusters.push([pin]);
+  }
+  return clusters;
+}
 
 export function ResultsMap({
   search: { centre, radius, unit },
@@ -29,14 +39,15 @@ export function ResultsMap({
   const [selectedId, setSelectedId] = useState<string>();
   const [moved, setMoved] = useState<Area>();
   const [framed, setFramed] = useState<Area>();
+  const [viewKm, setViewKm] = useState<number>();
   if (!centre) return null;
 
   const spaces =
     results.data?.flatMap(({ lat, lng, ...space }) =>
       lat === null || lng === null ? [] : { ...space, lat, lng },
     ) ?? [];
-  const selected = spaces.find(({ id }) => id === selectedId);
-  const reach = spaces[Math.min(spaces.length, 12) - 1]?.distanceKm;
+
+  const reach = spaces[Math.min(spaces.length, 10) - 1]?.distanceKm;
   // After "Search this area" the map stays where the user left it.
   const area =
     centre.onMap && framed
@@ -46,6 +57,14 @@ export function ResultsMap({
           lng: centre.lng,
           radiusKm: reach === undefined ? radius : Math.max(0.5, reach * 1.1),
         };
+
+  const clusters = inClusters(spaces, (viewKm ?? area.radiusKm) * PIN_SHARE);
+  const selected = clusters.find((cluster) => cluster.some(({ id }) => id === selectedId));
+
+  function follow(view: Area, byUser: boolean): void {
+    setViewKm(view.radiusKm);
+    setMoved(byUser ? view : undefined);
+  }
 
   function searchArea({ lat, lng, radiusKm }: Area): void {
     setFramed(area);
@@ -62,16 +81,20 @@ export function ResultsMap({
         className="flex-1 border-t"
         label={t('explore.map')}
         area={area}
-        onAreaChange={setMoved}
+        onAreaChange={follow}
         onPricePress={setSelectedId}
-        prices={spaces.map((space) => ({
-          id: space.id,
-          lat: space.lat,
-          lng: space.lng,
-          title: space.title,
-          price: priceOf(space).amount,
-          selected: space === selected,
-        }))}
+        prices={clusters.map((cluster) => {
+          const [{ id, lat, lng, title }, ...others] = cluster;
+          const more = others.length > 0 ? ` +${others.length}` : '';
+          return {
+            id,
+            lat,
+            lng,
+            title: title + more,
+            price: priceOf(cluster[0]).amount + more,
+            selected: cluster === selected,
+          };
+        })}
       />
       <View className="absolute inset-x-5 gap-2" style={{ bottom }}>
         {moved ? (
@@ -101,10 +124,7 @@ export function ResultsMap({
         )}
         {selected && (
           <ScrollView className="max-h-52 rounded-card">
-            <SpaceRows
-              spaces={spaces.filter((space) => distanceKm(space, selected) < SAME_BUILDING_KM)}
-              start={start}
-            />
+            <SpaceRows spaces={selected} start={start} />
           </ScrollView>
         )}
       </View>

@@ -29,6 +29,15 @@ function hoursToShow(lanes: Lane[]): Range {
   return { start: Math.floor(start / 60) * 60, end: Math.ceil(end / 60) * 60 };
 }
 
+const isBusy = ({ segments }: Lane): boolean =>
+  segments.some(({ bookingId, block }) => bookingId ?? block);
+
+/** A phone shows two or three lanes, so those with something in them come first. */
+const busyFirst = (lanes: Lane[]): Lane[] => [
+  ...lanes.filter(isBusy),
+  ...lanes.filter((lane) => !isBusy(lane)),
+];
+
 function Legend(): ReactNode {
   const { t } = useWords();
   return (
@@ -92,7 +101,7 @@ export function DayTimeline({ date, today }: { date: string; today: string }): R
                 ))}
               </View>
               <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
-                {lanes.map((lane) => (
+                {busyFirst(lanes).map((lane) => (
                   <TimelineLane
                     key={lane.spaceId}
                     lane={lane}

@@ -14,7 +14,7 @@ export const LANE_HEADER = 'h-11';
 export const LOOKS = {
   booking: { box: 'rounded-lg border border-brand bg-brand', text: 'white' },
   hold: { box: 'rounded-lg border border-dashed border-warn bg-warn-soft', text: 'warn' },
-  cleaning: { box: 'rounded-lg border border-info-soft bg-info-soft', text: 'info' },
+  cleaning: { box: 'rounded-lg border border-info bg-info-soft', text: 'info' },
   block: { box: 'rounded-lg border border-muted bg-muted', text: 'card' },
   closed: { box: 'border border-line bg-line', text: 'ink' },
   free: { box: 'border-t border-line', text: 'muted' },

@@ -57,12 +57,10 @@ export function MapCanvas({
       onPress={movePin}
       onTouchStart={() => (touched.current = true)}
       onRegionChangeComplete={({ latitude, longitude, latitudeDelta }) =>
-        touched.current &&
-        onAreaChange?.({
-          lat: latitude,
-          lng: longitude,
-          radiusKm: (latitudeDelta / 2) * KM_PER_DEGREE,
-        })
+        onAreaChange?.(
+          { lat: latitude, lng: longitude, radiusKm: (latitudeDelta / 2) * KM_PER_DEGREE },
+          touched.current,
+        )
       }
     >
       {pin && (

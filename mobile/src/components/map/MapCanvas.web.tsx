@@ -40,7 +40,7 @@ export function MapCanvas({
   const onTap = useEffectEvent((at: Point) => onPinMove?.(at));
   const onMove = useEffectEvent((moved: Area) => {
     setView(moved);
-    if (!steering.current) onAreaChange?.(moved);
+    onAreaChange?.(moved, !steering.current);
   });
 
   useEffect(() => {
@@ -96,7 +96,12 @@ export function MapCanvas({
     steering.current = false;
   }, [map, lat, lng, radiusKm]);
 
-  const spaced = places.reduce<typeof places>(
+  const clearOfPins = places.filter((place) =>
+    [...prices, ...(pin ? [pin] : [])].every(
+      (at) => distanceKm(place, at) > view.radiusKm / (onAreaChange ? 5 : 2),
+    ),
+  );
+  const spaced = clearOfPins.reduce<typeof places>(
     (kept, place) =>
       kept.every((other) => distanceKm(place, other) > view.radiusKm / (onAreaChange ? 2.5 : 1.2))
         ? [...kept, place]

@@ -22,8 +22,7 @@ export interface MapProps {
   onPinMove?: (point: Point) => void;
   prices?: PricePin[];
   onPricePress?: (id: string) => void;
-  /** The user moved the map. */
-  onAreaChange?: (area: Area) => void;
+  onAreaChange?: (area: Area, byUser: boolean) => void;
   /** A picture, which lets the page scroll over it. */
   still?: boolean;
 }

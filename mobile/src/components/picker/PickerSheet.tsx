@@ -11,7 +11,7 @@ import { Segmented } from '../ui/Segmented';
 import { Stepper } from '../ui/Stepper';
 import { PickerFooter } from './PickerFooter';
 import { PriceCalendar } from './PriceCalendar';
-import { RepeatChoice } from './RepeatChoice';
+
 import { StartTimes } from './StartTimes';
 
 export interface PickerProps {
@@ -55,7 +55,6 @@ export function PickerSheet({
         </Loaded>
       </View>
       {picking.calendar.data && <StartTimes space={space} picking={picking} />}
-      <RepeatChoice picking={picking} />
     </Sheet>
   );
 }

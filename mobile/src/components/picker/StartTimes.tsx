@@ -9,6 +9,7 @@ import { Notice } from '../ui/Notice';
 import { Hint, Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import type { PickerProps } from './PickerSheet';
+import { RepeatChip, RepeatChoice } from './RepeatChoice';
 
 function SlotButton({
   slot,
@@ -62,14 +63,18 @@ function SlotButton({
   );
 }
 
-export function StartTimes({
-  space,
-  picking: { date, slots, slot: chosen, pickSlot },
-}: PickerProps): ReactNode {
+/** Today's past hours would push the free ones out of sight, so only the last two of them are shown. */
+function withoutThePast(slots: SlotView[]): SlotView[] {
+  return slots.filter((_, index) => slots[index + 2]?.reason !== 'too_soon');
+}
+
+export function StartTimes({ space, picking }: PickerProps): ReactNode {
+  const { date, slots, slot: chosen, pickSlot } = picking;
   const { t, f } = useWords();
   if (!date) return <Notice text={t('picker.noneThisMonth')} />;
   return (
-    <Section title={f.date(date, 'long')}>
+    <Section title={f.date(date, 'long')} aside={<RepeatChip {...picking} />}>
+      <RepeatChoice {...picking} />
       <ZoneNote
         timezone={space.timezone}
         utcOffset={slots.data?.slots.at(-1)?.utcOffset ?? space.utcOffset}
@@ -84,9 +89,9 @@ export function StartTimes({
               role="radiogroup"
               aria-label={t('picker.startTimes')}
               aria-busy={slots.isPlaceholderData}
-              className="-m-1 flex-row flex-wrap"
+              className="-mx-1 flex-row flex-wrap pt-1"
             >
-              {offered.map((slot, index) => (
+              {withoutThePast(offered).map((slot, index) => (
                 <SlotButton
                   key={index}
                   slot={slot}

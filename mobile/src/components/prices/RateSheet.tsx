@@ -103,16 +103,17 @@ export function RateSheet({ draft, rate, others, onDone, onClose }: Props): Reac
       )}
       <MoneyField label={t('prices.price')} {...form.field('price')} />
       <Field label={t('rates.weekdays')} error={weekdays.error}>
-        <Chips>
+        <View className="flex-row gap-0.5">
           {WEEK.map((weekday) => (
             <Chip
               key={weekday}
+              narrow
               label={f.weekday(weekday)}
               selected={weekdays.value.includes(weekday)}
               onPress={() => weekdays.onChange(toggled(weekdays.value, weekday))}
             />
           ))}
-        </Chips>
+        </View>
       </Field>
       <View>
         <Toggle label={t('rates.dated')} {...form.field('dated')} />

@@ -78,7 +78,7 @@ export function ShiftsSection({
         adviseOnShift(draft, shift).map(({ fix, ...advice }, position) => (
           <Notice
             key={`${shift.name} ${position}`}
-            tone="warn"
+            tone={fix ? 'warn' : 'info'}
             text={
               advice.kind === 'outside_hours'
                 ? t('shifts.outside', { name: shift.name, days: f.weekdays(advice.weekdays) })

@@ -12,16 +12,18 @@ interface Props {
   /** For a chip that opens something, and has a value set. */
   active?: boolean;
   icon?: Glyph;
+  /** Shares a row equally with its neighbours. */
+  narrow?: boolean;
 }
 
-export function Chip({ label, onPress, selected, active, icon }: Props): ReactNode {
+export function Chip({ label, onPress, selected, active, icon, narrow }: Props): ReactNode {
   const lit = selected ?? active;
   return (
     <Touch
       onPress={onPress}
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      className={`min-h-11 min-w-11 max-w-72 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${lit ? 'border-accent bg-accent-soft' : 'border-line bg-card'}`}
+      className={`min-h-11 min-w-11 max-w-72 flex-row items-center justify-center gap-1.5 rounded-full border ${narrow ? 'flex-1' : 'px-3.5'} ${lit ? 'border-accent bg-accent-soft' : 'border-line bg-card'}`}
     >
       {icon && <Icon of={icon} size={16} color={lit ? 'accent' : 'muted'} />}
       <Text variant="label" color={lit ? 'accent' : 'ink'} numberOfLines={1} className="shrink">
