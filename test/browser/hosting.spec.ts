@@ -113,8 +113,8 @@ test('the calendar blocks free time for a standing tenant, and links to a bookin
 
   await phone.tap('Next month');
   await phone.tap('Tuesday, March 2, 1 h booked', 'radio');
-  await expect(phone.control('Sala Ipê, Booking, 14:00–15:00, Gabriel Lima')).toBeVisible();
-  await phone.tap('Sala Ipê, Blocked, 08:00–12:00, Dr. Souza');
+  await expect(phone.control('Sala Ipê, Booking, Gabriel Lima, 14:00–15:00')).toBeVisible();
+  await phone.tap('Sala Ipê, Blocked, Dr. Souza, 08:00–12:00');
   await phone.finish('Remove');
   expect([
     (await guest.freeTimes(space))[0],

@@ -19,7 +19,7 @@ export const picker = {
       taken: ['Taken', 'Ocupado'],
       cleaning: ['Cleaning', 'Limpeza'],
       closed: ['Closed', 'Fechado'],
-      too_soon: ['Too soon', 'Muito perto'],
+      too_soon: ['Too soon', 'Muito cedo'],
       too_far: ['Too far', 'Muito longe'],
       holiday: ['Holiday', 'Feriado'],
     },
@@ -61,6 +61,10 @@ export const picker = {
     signInFirst: [
       "You'll sign in first, and come back here.",
       'Você entra na sua conta e volta para cá.',
+    ],
+    acceptFirst: [
+      'Accept both texts above to continue.',
+      'Aceite os dois textos acima para continuar.',
     ],
     requestNote: [
       "You pay nothing now. If the host accepts, you'll have 15 minutes to pay.",

@@ -45,7 +45,7 @@ describe('an evening band', () => {
 
   test("shows in the host's preview", () => {
     const { space } = agendaOf(evenings);
-    expect(pricesOnDate(space, space.openingHours, 'hour', TUESDAY)).toMatchObject([
+    expect(pricesOnDate(space, space.openingHours.slice(0, 1), 'hour', TUESDAY)).toMatchObject([
       { from: '08:00', price: { total: 5500 } },
       { from: '17:00', price: { total: 7700 } },
     ]);

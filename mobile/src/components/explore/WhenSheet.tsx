@@ -33,7 +33,7 @@ export function WhenSheet({ when, hourly, onChoose, onClose }: Props): ReactNode
     onChoose(chosen);
     onClose();
   }
-  const footer = (
+  const buttons = (
     <View className="flex-row gap-3">
       <Button kind="secondary" label={t('explore.anyDate')} onPress={() => finish(undefined)} />
       <Button className="flex-1" label={t('explore.show')} onPress={() => finish(draft)} />
@@ -41,7 +41,7 @@ export function WhenSheet({ when, hourly, onChoose, onClose }: Props): ReactNode
   );
 
   return (
-    <Sheet title={t('explore.when')} onClose={onClose} tall footer={footer}>
+    <Sheet title={t('explore.when')} onClose={onClose}>
       <MonthGrid
         month={month}
         onMonth={setMonth}
@@ -79,6 +79,7 @@ export function WhenSheet({ when, hourly, onChoose, onClose }: Props): ReactNode
           />
         </>
       )}
+      {buttons}
     </Sheet>
   );
 }

@@ -95,7 +95,7 @@ export function Agenda({ requests, requestCount, today, next }: Dashboard): Reac
       </Section>
       <Section
         title={t('bookings.tab.upcoming')}
-        hint={next.length + today.length === 0 ? t('dashboard.nothingNext') : undefined}
+        hint={next.length === 0 ? t('dashboard.nothingNext') : undefined}
         aside={
           <Button
             kind="link"

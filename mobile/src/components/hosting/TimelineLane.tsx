@@ -90,7 +90,7 @@ export function TimelineLane({ lane, shown, canBlock, onPress }: Props): ReactNo
           <Touch
             key={start}
             {...frame}
-            aria-label={[f.title(lane), t(`hostCalendar.kind.${kind}`), times, who]
+            aria-label={[f.title(lane), t(`hostCalendar.kind.${kind}`), who, times]
               .filter(Boolean)
               .join(', ')}
             onPress={() => onPress(segment)}

@@ -1,10 +1,12 @@
+import { hoursOn } from '@saleta/core/availability/opening';
 import type { Unit } from '@saleta/core/contracts/schedule';
 import type { Space } from '@saleta/core/contracts/spaces';
 import { unitsOnSale } from '@saleta/core/pricing/price';
 import { pricesOnDate } from '@saleta/core/pricing/week-preview';
-import { addDays, eachDate } from '@saleta/core/time/calendar';
+import { addDays, dayOfDate, eachDate } from '@saleta/core/time/calendar';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useHolidays, useOverrides, useTimeAway } from '../../hooks/closures';
 import { useWords } from '../../i18n/use-words';
 import { Group, Section } from '../ui/Card';
 import { Segmented } from '../ui/Segmented';
@@ -16,6 +18,13 @@ const COLUMN = 'w-[86px] text-right';
 export function WeekPreview({ draft }: { draft: Space }): ReactNode {
   const { t, f } = useWords();
   const [wanted, setWanted] = useState<Unit>();
+  const holidays = useHolidays().data ?? [];
+  const rules = {
+    space: draft,
+    away: useTimeAway().data ?? [],
+    overrides: useOverrides(draft.id).data ?? [],
+    isHoliday: (date: string) => holidays.some((holiday) => holiday.date === date),
+  };
   const units = unitsOnSale(draft);
   const unit = units.find((sold) => sold === wanted) ?? units[0];
   if (!unit) return null;
@@ -46,7 +55,7 @@ export function WeekPreview({ draft }: { draft: Space }): ReactNode {
           </Hint>
         </View>
         {eachDate({ fromDate: draft.today, toDate: addDays(draft.today, 6) }).map((date) => {
-          const points = pricesOnDate(draft, draft.openingHours, unit, date);
+          const points = pricesOnDate(draft, hoursOn(rules, dayOfDate(date)).periods, unit, date);
           return (
             <View
               key={date}

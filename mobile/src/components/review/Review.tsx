@@ -46,9 +46,9 @@ function PlaceOrder({ space: { instantBook }, order }: OfferProps): ReactNode {
           {t('review.requestNote')}
         </Hint>
       )}
-      {!signedIn && (
+      {!(order.ready && signedIn) && (
         <Hint variant="caption" className="text-center">
-          {t('review.signInFirst')}
+          {t(order.ready ? 'review.signInFirst' : 'review.acceptFirst')}
         </Hint>
       )}
       <Button

@@ -38,7 +38,12 @@ export function SeriesOffer({
                     ? f.when(date)
                     : f.date(date.date)
                 }
-                detail={date.holiday}
+                detail={
+                  date.holiday ??
+                  (date.available && !date.freeCancellationUntil
+                    ? t('review.noFreeCancellation')
+                    : undefined)
+                }
                 value={chosenDates.includes(date)}
                 disabled={!date.available}
                 onChange={() => toggleDate(date)}

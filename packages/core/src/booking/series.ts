@@ -4,9 +4,10 @@ import { hoursOn } from '../availability/opening';
 import { localTimesOf } from '../availability/views';
 import type { SeriesDate } from '../contracts/availability';
 import { invalidField } from '../problem';
-import { DAY_MINUTES, isoOf } from '../time/calendar';
+import { DAY_MINUTES, instantOf, isoOf } from '../time/calendar';
 import { localDayOf, wallOf } from '../time/zone';
 import { chosenSlot } from './order';
+import { freeCancellationLabel } from './refunds';
 
 /** How many weeks lie between a series' dates. They must share a weekday and a local time. */
 export function weeksBetween(zone: string, sortedStarts: readonly number[]): 1 | 2 {
@@ -44,6 +45,7 @@ export function previewDates(
       ...localTimesOf(zone, slot ?? { start, end: start }),
       available: reason === null,
       reason: reason ?? undefined,
+      freeCancellationUntil: freeCancellationLabel(zone, instantOf(start), now),
       discount,
       subtotal,
       fee,

@@ -64,6 +64,7 @@ export const seriesDate = z.object({
   available: z.boolean(),
   reason: z.enum([...SLOT_REASONS, 'holiday']).optional(),
   holiday: z.string().optional(),
+  freeCancellationUntil: freeCancellation,
   ...amounts,
 });
 export type SeriesDate = z.output<typeof seriesDate>;

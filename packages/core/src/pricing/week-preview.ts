@@ -1,8 +1,8 @@
 import { shiftRange } from '../availability/candidates';
-import { clockRanges, periodsOfWeekday } from '../availability/opening';
-import type { OpeningHours, Prices, Shift, Unit } from '../contracts/schedule';
+import { clockRanges } from '../availability/opening';
+import type { Period, Prices, Shift, Unit } from '../contracts/schedule';
 import { LIMITS } from '../limits';
-import { DAY_MINUTES, clockOfMinutes, dayOfDate, weekdayOfDay } from '../time/calendar';
+import { DAY_MINUTES, clockOfMinutes, dayOfDate } from '../time/calendar';
 import { covers, joinRanges } from '../time/ranges';
 import { type Price, basePrice, priceUnits } from './price';
 
@@ -13,16 +13,16 @@ export interface PricePoint {
   price: Price;
 }
 
-/** The prices of one unit through a date's weekly hours, for the host's live preview. */
+/** The prices of one unit through a date's opening hours, for the host's live preview. */
 export function pricesOnDate(
   space: Prices,
-  hours: readonly OpeningHours[],
+  periods: readonly Period[],
   unit: Unit,
   date: string,
 ): PricePoint[] {
   if (basePrice(space, unit) === null) return [];
   const day = dayOfDate(date);
-  const open = joinRanges(clockRanges(periodsOfWeekday(hours, weekdayOfDay(day))));
+  const open = joinRanges(clockRanges(periods));
   const pointAt = (minute: number, shift: Shift | null = null): PricePoint => ({
     from: clockOfMinutes(minute),
     shiftName: shift?.name ?? null,
