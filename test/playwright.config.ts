@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './support/chromium';
+import { chromiumOptions } from '../dev/server/chromium';
 
 export default defineConfig({
   testDir: 'browser',

@@ -2,20 +2,11 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test } from 'vitest';
+import { startMailSink } from '../../dev/server/mail-sink';
 import { NOW, at } from '../../test/support/client';
 
-const received = [];
-const smtp = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  onData: (stream, _session, done) =>
-    simpleParser(stream).then((mail) => done(null, String(received.push(mail)))),
-});
-await once(smtp.listen(0, '127.0.0.1'), 'listening');
+const smtp = await startMailSink();
 
 /** Expo's push API. A token named "gone" fails in its ticket, and one named "stale" in its receipt. */
 const batches = [];
@@ -47,7 +38,7 @@ const server = await startServer(
   {},
   {
     pusher,
-    mailer: smtpMailer(`smtp://127.0.0.1:${smtp.server.address().port}`, 'Saleta <oi@example.com>'),
+    mailer: smtpMailer(smtp.url, 'Saleta <oi@example.com>'),
   },
 );
 server.clock.heldAt = new Date(NOW);
@@ -62,7 +53,7 @@ test('a reset code travels over SMTP, accents intact, and works', async () => {
   const { email } = await server.visitor.signUp({ language: 'pt-BR' });
   await server.visitor.post('/auth/reset', { email });
   const resetMail = () =>
-    received.find(({ subject }) => subject === 'Redefina sua senha do Saleta');
+    smtp.received.find(({ subject }) => subject === 'Redefina sua senha do Saleta');
   await expect
     .poll(resetMail)
     .toMatchObject({ to: { text: email }, from: { value: [{ address: 'oi@example.com' }] } });

@@ -9,15 +9,18 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { chromium } from '@playwright/test';
 import pg from 'pg';
 import { throwawayDatabase } from '../../dev/server/database';
+import { startMailSink } from '../../dev/server/mail-sink';
 import { LOGINS, PASSWORD } from '../../dev/server/seed/people';
 import { spawnServer } from '../../dev/server/server-process';
 import { TEST_CARDS } from '../../dev/server/test-cards';
-import { chromiumOptions } from '../support/chromium';
+import { chromiumOptions } from '../../dev/server/chromium';
 import { Client, refusal, weekly } from '../support/client';
 
 const clone = mkdtempSync(join(tmpdir(), 'saleta-release-'));
 const database = await throwawayDatabase();
+const mail = await startMailSink();
 after(async () => {
+  mail.close();
   await database.drop();
   rmSync(clone, { recursive: true });
 });
@@ -25,7 +28,7 @@ after(async () => {
 const settings = {
   DATABASE_URL: database.url,
   AUTH_SECRET: crypto.randomUUID(),
-  SMTP_URL: 'smtp://127.0.0.1:1',
+  SMTP_URL: mail.url,
   MAIL_FROM: 'saleta@example.com',
   MEDIA_DIR: join(clone, 'media'),
 };
@@ -50,7 +53,7 @@ async function holdABooking(origin) {
   return { guest, space, booking: await guest.book(space, `${date}T09:00`) };
 }
 
-await test('a clone installs, and builds the server, the web app and both phone bundles', () => {
+test('a clone installs, and builds the server, the web app and both phone bundles', () => {
   const tracked = execFileSync(
     'git',
     ['ls-files', '-z', '--cached', '--others', '--exclude-standard'],
@@ -77,7 +80,7 @@ await test('a clone installs, and builds the server, the web app and both phone 
   npm(exportPhones, { SALETA_API_URL: 'https://api.example.com' });
 });
 
-await test('no production bundle holds a stand-in or a test login', () => {
+test('no production bundle holds a stand-in or a test login', () => {
   const traces = [
     ...Object.values(TEST_CARDS),
     ...Object.values(LOGINS),
@@ -106,7 +109,7 @@ await test('no production bundle holds a stand-in or a test login', () => {
   }
 });
 
-await test('with dev/ and the dev dependencies gone, it refuses to start without its settings', () => {
+test('with dev/ and the dev dependencies gone, it refuses to start without its settings', () => {
   npm(['prune', '--omit=dev']);
   cpSync('test/release/entry.mjs', join(clone, 'entry.mjs'));
   for (const folder of ['dev', 'test', 'bench']) rmSync(join(clone, folder), { recursive: true });
@@ -119,7 +122,7 @@ await test('with dev/ and the dev dependencies gone, it refuses to start without
   assert.match(stderr, /AUTH_SECRET: is not set/);
 });
 
-await test('npm start serves the API, its docs and any screen, and approves no payment', async (t) => {
+test('npm start serves the API, its docs and any screen, and approves no payment', async (t) => {
   const server = await spawnServer(['npm', 'start'], settings, clone);
   const browser = await chromium.launch(chromiumOptions());
   t.after(() => browser.close().then(() => server.stop()));
@@ -140,7 +143,7 @@ await test('npm start serves the API, its docs and any screen, and approves no p
   npm(['run', 'operator', '--', 'payouts-owed'], settings);
 });
 
-await test("an operator's entry hands a gateway in, a booking is paid, and shutdown drains", async () => {
+test("an operator's entry hands a gateway in, a booking is paid, and shutdown drains", async () => {
   const server = await spawnServer([process.execPath, 'entry.mjs'], settings, clone);
   const { guest, space, booking } = await holdABooking(server.origin);
   const intent = await guest.act(booking, 'payment-intent');

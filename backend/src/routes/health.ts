@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { Serve } from './serve';
 
-const health = endpoint({
+export const health = endpoint({
   method: 'GET',
   path: '/health',
   access: 'public',

@@ -1,3 +1,4 @@
+import type {} from '@fastify/swagger';
 import type { Endpoint, ParsedOf, ReplyOf } from '@saleta/core/contracts/endpoint';
 import { errorReply } from '@saleta/core/contracts/errors';
 import type { Language } from '@saleta/core/wording/language';

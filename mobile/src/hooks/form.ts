@@ -70,8 +70,9 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     invalid: Object.keys(errors).length > 0,
     field(name) {
       const reported = firstMessage(get(errors, name));
+      const current: unknown = get(values, name);
       return {
-        value: get(values, name) as PathValue<Input, typeof name>,
+        value: current as PathValue<Input, typeof name>,
         error: reported && fieldText(reported, language),
         onChange(value) {
           form.setValue(name, value, { shouldDirty: true });

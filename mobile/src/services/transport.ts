@@ -1,30 +1,14 @@
-import type { Endpoint } from '@saleta/core/contracts/endpoint';
+import { type Endpoint, type RequestParts, pathOf } from '@saleta/core/contracts/endpoint';
 import type { ErrorReply } from '@saleta/core/contracts/errors';
 import { PROBLEM_STATUS, Problem, type ServerProblemCode } from '@saleta/core/problem';
 import ky from 'ky';
 
-type Fields = Record<string, string | number | undefined>;
-
-export interface Parts {
-  params?: Fields;
-  query?: Fields;
-  headers?: Record<string, string | undefined>;
-  body?: unknown;
+export interface Parts extends RequestParts {
   file?: Blob;
 }
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
-
-function pathOf({ path }: Endpoint, { params = {}, query = {} }: Parts): string {
-  const search = Object.entries(query).flatMap(([name, value]) =>
-    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
-  );
-  return (
-    path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')) +
-    (search.length > 0 ? `?${search.join('&')}` : '')
-  );
-}
 
 function formOf(file: Blob): FormData {
   const form = new FormData();

@@ -23,7 +23,7 @@ function unreadable(cause?: unknown): never {
 
 /** Stores a photo upright, cropped and in both sizes. Encoding it anew leaves its metadata behind. */
 export async function storePhoto(
-  { media }: Context,
+  { media }: Pick<Context, 'media'>,
   upload: Buffer,
   shape: Shape,
 ): Promise<string> {

@@ -32,3 +32,24 @@ export type ParsedOf<E extends Endpoint> = { [P in Part & keyof E]: z.output<E[P
 export type ReplyOf<E extends Endpoint> = E extends { reply: z.ZodType }
   ? z.output<E['reply']>
   : void;
+
+type Fields = Record<string, string | number | undefined>;
+
+/** The request of any endpoint. */
+export interface RequestParts {
+  params?: Fields;
+  query?: Fields;
+  headers?: Record<string, string | undefined>;
+  body?: unknown;
+}
+
+/** The path and query string of a request. */
+export function pathOf({ path }: Endpoint, { params = {}, query = {} }: RequestParts): string {
+  const search = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
+  );
+  return (
+    path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')) +
+    (search.length > 0 ? `?${search.join('&')}` : '')
+  );
+}

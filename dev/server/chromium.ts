@@ -3,7 +3,8 @@ import { delimiter, join } from 'node:path';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function chromiumOptions() {
+/** How Playwright launches the Chromium that is installed. */
+export function chromiumOptions(): { executablePath: string; args: string[] } {
   const onPath = (process.env.PATH ?? '')
     .split(delimiter)
     .flatMap((folder) => NAMES.map((name) => join(folder, name)));
