@@ -1,5 +1,6 @@
 import { distanceKm } from '@saleta/core/geo';
-import { addDays, clockOfMinutes } from '@saleta/core/time/calendar';
+import { addDays, clockOfMinutes, isoOf } from '@saleta/core/time/calendar';
+import { readInstant } from '@saleta/core/time/zone';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dateNear, periods, scheduleNear, units } from '../../packages/core/tests/arbitraries';
@@ -159,10 +160,13 @@ test.each([
   let matches = 0;
   const optional = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 3 });
   const onGrid = time.map((iso) => iso.replace(/\d\dZ/, '00Z'));
+  const midnight = dateNear(around).map((date) =>
+    isoOf(readInstant(spaces[0].timezone, `${date}T00:00`)),
+  );
   await fc.assert(
     fc.asyncProperty(
-      fc.oneof(time, onGrid),
-      fc.constantFrom(60, 120, 180, 400, 1440),
+      fc.oneof(time, onGrid, midnight),
+      fc.constantFrom(60, 120, 180, 400, 900, 1440),
       optional(units),
       optional(fc.integer({ min: 1, max: 3 })),
       async (from, minutes, unit, quantity) => {
@@ -185,7 +189,7 @@ test.each([
         matches += expected.length;
       },
     ),
-    { numRuns: 200 },
+    { numRuns: 400 },
   );
   expect(matches).toBeGreaterThan(150);
 });

@@ -13,6 +13,8 @@ export function openPool(connectionString: string, max: number): pg.Pool {
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    // Queries that a transaction starts together share a round trip, and still run in order.
+    pipeline: true,
     options: '-c jit=off',
   });
   // A dropped connection fails the query that was using it, and the pool replaces it.

@@ -29,7 +29,8 @@ export function keyset(
 ): { after: SQL; order: SQL[] } {
   const [sort, beyond] = direction === 'ascending' ? [asc, sql`>`] : [desc, sql`<`];
   return {
-    after: sql`(${time}, ${rowId}) ${beyond} (${arg('afterTime')}, ${arg('afterId')})`,
+    // Unlike a row comparison, this bound combines with others on the same index.
+    after: sql`${time} ${beyond}= ${arg('afterTime')} and (${time} <> ${arg('afterTime')} or ${rowId} ${beyond} ${arg('afterId')})`,
     order: [sort(time), sort(rowId)],
   };
 }

@@ -1,6 +1,7 @@
 import { Problem } from '@saleta/core/problem';
-import { type SQL, fillPlaceholders, sql } from 'drizzle-orm';
+import { type Column, type SQL, fillPlaceholders, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { QueryResultRow } from 'pg';
 import type { Db } from './client';
 
@@ -23,6 +24,20 @@ export function statement<Row extends QueryResultRow>(name: string, query: SQL):
   const { sql: text, params } = new PgDialect({ casing: 'snake_case' }).sqlToQuery(query);
   return async (db, args) =>
     (await db.$client.query<Row>({ name, text, values: fillPlaceholders(params, args) })).rows;
+}
+
+export type Selected<Fields> = SelectResultFields<Fields>;
+
+/** A statement whose rows are typed by its fields. Values come as the driver reads them. */
+export function selection<Fields extends Record<string, Column | SQL>>(
+  name: string,
+  fields: Fields,
+  from: SQL,
+): Statement<Selected<Fields>> {
+  const list = Object.entries(fields).map(
+    ([key, field]) => sql`${field} as ${sql.identifier(key)}`,
+  );
+  return statement(name, sql`select ${sql.join(list, sql`, `)} from ${from}`);
 }
 
 /** The first row, or a 404. */

@@ -266,6 +266,7 @@ CREATE TABLE "spaces" (
 	"price_shift" integer,
 	"price_day" integer,
 	"shifts" json DEFAULT '[]'::json NOT NULL,
+	"shift_times" "int4range"[] DEFAULT '{}' NOT NULL,
 	"rates" json DEFAULT '[]'::json NOT NULL,
 	"long_booking_discount" json,
 	"opening_hours" json DEFAULT '[]'::json NOT NULL,
@@ -323,26 +324,28 @@ CREATE INDEX "device_tokens_session" ON "device_tokens" USING btree ("session_id
 CREATE INDEX "payouts_host" ON "payouts" USING btree ("host_id","paid_at");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "bookings_guest" ON "bookings" USING btree ("guest_id","start");--> statement-breakpoint
-CREATE INDEX "bookings_host" ON "bookings" USING btree ("host_id","start");--> statement-breakpoint
+CREATE INDEX "bookings_guest" ON "bookings" USING btree ("guest_id","start","id");--> statement-breakpoint
+CREATE INDEX "bookings_host" ON "bookings" USING btree ("host_id","start","id","space_id","guest_id");--> statement-breakpoint
 CREATE INDEX "bookings_guest_holds" ON "bookings" USING btree ("guest_id") WHERE bookings.status in ('pending', 'awaiting_payment');--> statement-breakpoint
 CREATE INDEX "bookings_host_holds" ON "bookings" USING btree ("host_id") WHERE bookings.status in ('pending', 'awaiting_payment');--> statement-breakpoint
 CREATE INDEX "bookings_to_complete" ON "bookings" USING btree ("end") WHERE bookings.status in ('confirmed');--> statement-breakpoint
 CREATE INDEX "bookings_to_remind" ON "bookings" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
 CREATE INDEX "bookings_series" ON "bookings" USING btree ("series_id") WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX "bookings_intent" ON "bookings" USING btree ("payment_intent_id") WHERE payment_intent_id is not null;--> statement-breakpoint
-CREATE INDEX "bookings_requests" ON "bookings" USING btree ("host_id","created_at") WHERE requested and position = 1;--> statement-breakpoint
+CREATE INDEX "bookings_requests" ON "bookings" USING btree ("host_id","created_at","answered_at","status") WHERE requested and position = 1;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_idempotency" ON "bookings" USING btree ("guest_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "payment_intents_releasing" ON "payment_intents" USING btree ("id") WHERE status = 'releasing';--> statement-breakpoint
 CREATE INDEX "refunds_owed" ON "refunds" USING btree ("id") WHERE made_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_id" ON "messages" USING btree ("sender_id","thread_id","client_id") WHERE sender_id is not null;--> statement-breakpoint
-CREATE INDEX "threads_host" ON "threads" USING btree ("host_id","last_message_at");--> statement-breakpoint
+CREATE INDEX "threads_host" ON "threads" USING btree ("host_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_host_unread" ON "threads" USING btree ("host_id") WHERE host_unread > 0;--> statement-breakpoint
 CREATE INDEX "places_key" ON "places" USING btree ("key");--> statement-breakpoint
 CREATE INDEX "places_municipality" ON "places" USING btree ("municipality");--> statement-breakpoint
 CREATE INDEX "places_position" ON "places" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "places_words" ON "places" USING gin (to_tsvector('simple', words));--> statement-breakpoint
 CREATE INDEX "streets_words" ON "streets" USING gin (to_tsvector('simple', words));--> statement-breakpoint
 CREATE INDEX "blocks_space" ON "blocks" USING btree ("space_id","end","start");--> statement-breakpoint
+CREATE INDEX "blocks_time" ON "blocks" USING btree ("end","start","space_id");--> statement-breakpoint
 CREATE INDEX "date_overrides_date" ON "date_overrides" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "spaces_host" ON "spaces" USING btree ("host_id","created_at");--> statement-breakpoint
 CREATE INDEX "time_away_host" ON "time_away" USING btree ("host_id","to_date");

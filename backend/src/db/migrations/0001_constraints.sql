@@ -22,5 +22,6 @@ CREATE INDEX bookings_paid ON bookings (host_id, local_date)
 CREATE INDEX bookings_owed ON bookings (host_id) INCLUDE (earned, paid_out) WHERE earned > paid_out;
 --> statement-breakpoint
 CREATE INDEX spaces_search ON spaces (lat, lng)
-  INCLUDE (id, closed_on_holidays, open_mask, timezone, specialty, price_hour, price_shift, price_day)
+  INCLUDE (id, min_hours, max_hours, closed_on_holidays, open_mask, timezone, specialty,
+    price_hour, price_shift, price_day, shift_times)
   WHERE status = 'published';

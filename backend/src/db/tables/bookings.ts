@@ -92,8 +92,8 @@ export const bookings = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index('bookings_guest').on(table.guestId, table.start),
-    index('bookings_host').on(table.hostId, table.start),
+    index('bookings_guest').on(table.guestId, table.start, table.id),
+    index('bookings_host').on(table.hostId, table.start, table.id, table.spaceId, table.guestId),
     index('bookings_guest_holds').on(table.guestId).where(statusIn(HOLD_STATUSES)),
     index('bookings_host_holds').on(table.hostId).where(statusIn(HOLD_STATUSES)),
     index('bookings_to_complete')
@@ -109,7 +109,7 @@ export const bookings = pgTable(
       .on(table.paymentIntentId)
       .where(sql`payment_intent_id is not null`),
     index('bookings_requests')
-      .on(table.hostId, table.createdAt)
+      .on(table.hostId, table.createdAt, table.answeredAt, table.status)
       .where(sql`requested and position = 1`),
     uniqueIndex('bookings_idempotency')
       .on(table.guestId, table.idempotencyKey)

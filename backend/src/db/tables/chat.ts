@@ -34,7 +34,10 @@ export const threads = pgTable(
   },
   (table) => [
     unique('threads_guest_space').on(table.guestId, table.spaceId),
-    index('threads_host').on(table.hostId, table.lastMessageAt),
+    index('threads_host').on(table.hostId, table.lastMessageAt, table.id),
+    index('threads_host_unread')
+      .on(table.hostId)
+      .where(sql`host_unread > 0`),
   ],
 );
 export type ThreadRow = typeof threads.$inferSelect;

@@ -17,7 +17,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
-import { instant } from './columns';
+import { instant, minuteRange } from './columns';
 
 export const DEFAULT_ZONE = 'America/Sao_Paulo';
 
@@ -46,6 +46,8 @@ export const spaces = pgTable(
     priceShift: integer(),
     priceDay: integer(),
     shifts: json().$type<Shift[]>().notNull().default([]),
+    /** The shifts' times, for search. */
+    shiftTimes: minuteRange().array().notNull().default([]),
     rates: json().$type<Rate[]>().notNull().default([]),
     longBookingDiscount: json().$type<Prices['longBookingDiscount']>(),
     openingHours: json().$type<OpeningHours[]>().notNull().default([]),
@@ -108,7 +110,10 @@ export const blocks = pgTable(
     reason: text(),
     repeatWeeklyUntil: date(),
   },
-  (table) => [index('blocks_space').on(table.spaceId, table.end, table.start)],
+  (table) => [
+    index('blocks_space').on(table.spaceId, table.end, table.start),
+    index('blocks_time').on(table.end, table.start, table.spaceId),
+  ],
 );
 export type BlockRow = typeof blocks.$inferSelect;
 

@@ -10,7 +10,7 @@ import { getProfile } from './profile';
 import { type Caller, listSessions } from './sessions';
 
 /** Columns that serve the server alone. */
-const INTERNAL = new Set(['openMask', 'idempotencyKey', 'remindAt']);
+const INTERNAL = new Set(['openMask', 'shiftTimes', 'idempotencyKey', 'remindAt']);
 
 /** The user's own data as JSON. Other people appear by id only, and their messages not at all. */
 export async function exportData(context: Context, caller: Caller): Promise<string> {

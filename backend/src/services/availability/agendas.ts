@@ -5,9 +5,9 @@ import type { DateOverride, Schedule } from '@saleta/core/contracts/schedule';
 import type { SpaceCard } from '@saleta/core/contracts/spaces';
 import { DAY_MINUTES, type DateRange, dateOfDay, isoOf } from '@saleta/core/time/calendar';
 import type { Range } from '@saleta/core/time/ranges';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/client';
-import { arg, found, prepared } from '../../db/statements';
+import { type Selected, arg, found, selection } from '../../db/statements';
 import { statusIn } from '../../db/tables/bookings';
 import { spaces } from '../../db/tables/spaces';
 import { isHoliday } from '../../lib/holidays';
@@ -29,7 +29,7 @@ export const closureColumns = {
     where host_id = spaces.host_id and to_date >= ${arg('fromDate')} and from_date <= ${arg('toDate')})`,
 };
 
-const columns = {
+export const agendaColumns = {
   ...cardColumns,
   ...closureColumns,
   deletedAt: spaces.deletedAt,
@@ -51,23 +51,13 @@ const columns = {
     where space_id = spaces.id and "end" > ${arg('from')} and start < ${arg('to')}))`,
 };
 
-const WHICH = { one: eq(spaces.id, arg('id')), many: sql`${spaces.id} = any(${arg('ids')})` };
+export type AgendaRow = Selected<typeof agendaColumns>;
 
-/** All that bears on the slots that start within `starts`, for some spaces, in one round trip. */
-export async function loadAgendas(
-  db: Db,
-  ids: string[],
-  starts: Range,
-  now: Date,
-): Promise<SpaceAgenda[]> {
+/** With these, `agendaColumns` hold all that bears on the slots that start within `starts`. */
+export function agendaArgs(starts: Range, now: Date): Record<string, unknown> {
   const from = Math.floor(starts.start);
   const to = Math.ceil(starts.end) + LONGEST_SLOT_MINUTES;
-  const which = ids.length === 1 ? 'one' : 'many';
-  const rows = await prepared(db, `agenda_${which}`, () =>
-    db.select(columns).from(spaces).where(WHICH[which]),
-  ).execute({
-    id: ids[0],
-    ids,
+  return {
     now: now.toISOString(),
     from: isoOf(from),
     to: isoOf(to),
@@ -75,8 +65,11 @@ export async function loadAgendas(
     // The zone isn't known yet, so the dates reach a day further each way.
     fromDate: dateOfDay(Math.floor(from / DAY_MINUTES) - 1),
     toDate: dateOfDay(Math.floor(to / DAY_MINUTES) + 1),
-  });
-  return rows.map((space) => ({
+  };
+}
+
+export function agendaOf(space: AgendaRow): SpaceAgenda {
+  return {
     space,
     isHoliday,
     away: space.away,
@@ -86,12 +79,16 @@ export async function loadAgendas(
       .map(([start, end, cleaningEnd]) => ({ start, end, cleaningEnd })),
     blocks: space.blocked.map(([start, end]) => ({ start, end })),
     hasOverdueHolds: space.booked.some(([, , , overdue]) => overdue),
-  }));
+  };
 }
 
-export const loadAgenda = async (
+const readAgenda = selection('agenda', agendaColumns, sql`spaces where id = ${arg('id')}`);
+
+export async function loadAgenda(
   db: Db,
   id: string,
   starts: Range,
   now: Date,
-): Promise<SpaceAgenda> => found(await loadAgendas(db, [id], starts, now));
+): Promise<SpaceAgenda> {
+  return agendaOf(found(await readAgenda(db, { id, ...agendaArgs(starts, now) })));
+}

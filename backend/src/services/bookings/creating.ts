@@ -77,10 +77,12 @@ async function place(tx: Tx, { clock }: Context, order: Placement): Promise<stri
   const { guestId, termsVersion, contractVersion } = order;
   const key = order.idempotencyKey ? `${order.kind}:${order.idempotencyKey}` : null;
   await lockAccount(tx, guestId);
-  const standing = found(await readStanding(tx, { guestId, key, now: clock.now() }));
+  const [standing, space] = await Promise.all([
+    readStanding(tx, { guestId, key, now: clock.now() }).then(found),
+    lockSpace(tx, order.spaceId),
+  ]);
   if (standing.placed) return standing.placed;
 
-  const space = await lockSpace(tx, order.spaceId);
   const now = clock.now();
   assertVisible(space, guestId);
   if (space.hostId === guestId) throw new Problem('own_space');

@@ -8,6 +8,9 @@ import { settleIntent } from '../payments/intents';
 import { lockSpace } from '../spaces/access';
 import { byHold, takeStep } from './steps';
 
+/** Asking for the oldest few keeps PostgreSQL on the index. The next sweep takes the rest. */
+const ENDED_PER_SWEEP = 5000;
+
 const DUE = {
   expire: (now: Date): SQL => sql`(${statusIn(HOLD_STATUSES)} and ${bookings.expiresAt} <= ${now})`,
   complete: (now: Date): SQL => sql`(${statusIn(['confirmed'])} and ${bookings.end} <= ${now})`,
@@ -76,10 +79,19 @@ export async function settleSpace(
 export async function settleDueBookings(context: Context): Promise<void> {
   const { db, log } = context;
   const now = context.clock.now();
+  const space = { spaceId: bookings.spaceId };
   const due = await db
-    .selectDistinct({ spaceId: bookings.spaceId })
+    .select(space)
     .from(bookings)
-    .where(or(DUE.expire(now), DUE.complete(now)));
+    .where(DUE.expire(now))
+    .union(
+      db
+        .select(space)
+        .from(bookings)
+        .where(DUE.complete(now))
+        .orderBy(bookings.end)
+        .limit(ENDED_PER_SWEEP),
+    );
 
   await eachInTurn(due, log, async ({ spaceId }) => {
     const overdue = db

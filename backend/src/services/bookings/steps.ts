@@ -112,31 +112,28 @@ export async function takeStep(tx: Tx, before: readonly Steppable[], move: Move)
     ...booking,
     ...stateAfter(booking, move, first.start),
   }));
-  await (first.status ? updateBookings : insertBookings)(tx, {
-    rows: JSON.stringify(after),
-    step,
-    actor,
-    now,
-  });
+  const write = first.status ? updateBookings : insertBookings;
+  await Promise.all([
+    write(tx, { rows: JSON.stringify(after), step, actor, now }),
+    appendMessage(tx, {
+      threadId: first.threadId,
+      author: actor,
+      bookingId: first.id,
+      update: {
+        step,
+        actor,
+        ...localTimesOfBooking(first),
+        count: after.length,
+        refund: sumOf(after, (booking) => booking.refundAmount),
+        reason: move.reason || null,
+      },
+      createdAt: now,
+    }),
+  ]);
 
   await oweRefunds(tx, after, now);
   const endsUnpaid = first.status && isHold(first.status) && !isHold(to) && step !== 'pay';
   if (endsUnpaid && first.paymentIntentId) await abandonIntent(tx, first.paymentIntentId);
-
-  await appendMessage(tx, {
-    threadId: first.threadId,
-    author: actor,
-    bookingId: first.id,
-    update: {
-      step,
-      actor,
-      ...localTimesOfBooking(first),
-      count: after.length,
-      refund: sumOf(after, (booking) => booking.refundAmount),
-      reason: move.reason || null,
-    },
-    createdAt: now,
-  });
 }
 
 /** Groups bookings as they are held and paid: a series together, in order, and any other alone. */

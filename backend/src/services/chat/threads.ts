@@ -118,7 +118,9 @@ export async function unreadCount({ db }: Context, userId: string): Promise<{ co
       db
         .select({ count: total(ownUnread) })
         .from(threads)
-        .where(ofMember),
+        .where(
+          sql`guest_id = ${arg('userId')} or (host_id = ${arg('userId')} and host_unread > 0)`,
+        ),
     ).execute({ userId }),
   );
 }

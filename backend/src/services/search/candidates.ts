@@ -1,113 +1,74 @@
-import { LONGEST_SLOT_MINUTES } from '@saleta/core/availability/slots';
-import { maskOfWindow } from '@saleta/core/availability/week-mask';
 import type { SearchQuery } from '@saleta/core/contracts/search';
+import type { SpaceCard } from '@saleta/core/contracts/spaces';
 import { EARTH_RADIUS_KM, boxAround } from '@saleta/core/geo';
-import { LIMITS } from '@saleta/core/limits';
-import { DAY_MINUTES, dateOfDay, eachDate, isoOf } from '@saleta/core/time/calendar';
 import type { Range } from '@saleta/core/time/ranges';
-import { localDayOf } from '@saleta/core/time/zone';
 import { type SQL, and, sql } from 'drizzle-orm';
 import type { Db } from '../../db/client';
 import type { Position } from '../../db/paging';
-import { arg, prepared } from '../../db/statements';
-import { spaces } from '../../db/tables/spaces';
-import { isHoliday } from '../../lib/holidays';
-import { liveAt } from '../bookings/reading';
+import { type Statement, arg, selection } from '../../db/statements';
+import { type AgendaRow, agendaArgs, agendaColumns } from '../availability/agendas';
+import { cardColumns } from '../spaces/reading';
+import { mayBeFree, mayBeOpen, notAmongTheBlocked, prefilterArgs, sells } from './prefilters';
 
-/**
- * Finds the spaces worth asking core about. Each condition here may drop only a space that core
- * would refuse; a property test holds it to that.
- */
-const distance = sql<number>`${sql.raw(String(2 * EARTH_RADIUS_KM))} * asin(sqrt(
+export type Candidate = (SpaceCard | AgendaRow) & { distanceKm: number };
+
+/** Beyond this a ring may hold thousands of spaces. */
+const WIDE_KM = 5;
+
+const distance = sql`${sql.raw(String(2 * EARTH_RADIUS_KM))} * asin(sqrt(
   sin(radians(lat - ${arg('lat')}) / 2) ^ 2 + ${arg('cosLat')} * cos(radians(lat)) * sin(radians(lng - ${arg('lng')}) / 2) ^ 2))`;
 
-const inRing = sql`status = 'published'
-  and lat between ${arg('south')} and ${arg('north')} and lng between ${arg('west')} and ${arg('east')}
-  and ${distance} <= ${arg('outerKm')} and (${distance}, id) > (${arg('afterKm')}, ${arg('afterId')})`;
-
-/** Its week has enough open half hours in the window, or a date in the window has special hours. */
-const mayBeOpen = sql`(timezone <> ${arg('zone')}
-  or (bit_count(open_mask & ${arg('mask')}::bit(336)) >= ${arg('halfHours')} and not (closed_on_holidays and ${arg('allHolidays')}))
-  or id in (select space_id from date_overrides where date between ${arg('fromDate')} and ${arg('toDate')} and periods <> '[]'))`;
-
-/** A range that starts before the earliest slot ends, and ends after the latest starts, meets them all. */
-const mayBeFree = sql`not exists (
-    select from blocks where space_id = spaces.id and start < ${arg('earliestEnd')} and "end" > ${arg('latestStart')})
-  and not exists (
-    select from bookings where space_id = spaces.id and ${liveAt(arg('now'))}
-      and start < ${arg('earliestEnd')} and cleaning_end > ${arg('latestStart')} and cleaning_end < ${arg('lastEnd')})`;
-
-function timeArgs(
-  { unit, quantity = 1 }: SearchQuery,
-  zone: string,
-  window: Range,
-  now: Date,
-): Record<string, unknown> {
-  const shortest = unit === 'hour' ? quantity * 60 : LIMITS.gridMinutes;
-  const dates = {
-    fromDate: dateOfDay(localDayOf(zone, window.start)),
-    toDate: dateOfDay(localDayOf(zone, window.end - 1)),
-  };
-  const mask = window.end - window.start < 7 * DAY_MINUTES ? maskOfWindow(zone, window) : null;
-  return {
-    ...dates,
-    now: now.toISOString(),
-    // With no mask, no space counts as being in the zone, and all of them pass.
-    zone: mask ? zone : '',
-    mask,
-    halfHours: shortest / LIMITS.gridMinutes,
-    allHolidays: eachDate(dates).every(isHoliday),
-    earliestEnd: isoOf(window.start + shortest),
-    latestStart: isoOf(window.end - shortest),
-    lastEnd: isoOf(window.start + shortest + LONGEST_SLOT_MINUTES),
-  };
+/** Each `offset 0` fixes an order of work: the cheap tests, the distance, the sort, and last the look-ups. */
+function nearestSql({ specialty, unit }: SearchQuery, timed: boolean, wide: boolean): SQL {
+  const early = [
+    sql`status = 'published' and lat between ${arg('south')} and ${arg('north')} and lng between ${arg('west')} and ${arg('east')}`,
+    specialty && sql`specialty = ${arg('specialty')}`,
+    unit && sells(unit),
+  ];
+  if (timed) early.push(mayBeOpen(unit));
+  if (timed && wide) early.push(notAmongTheBlocked);
+  return sql`
+    select id, km from (
+      select * from (select id, timezone, open_mask, ${distance} as km from spaces where ${and(...early)} offset 0) in_box
+      where km <= ${arg('outerKm')} and (km, id) > (${arg('afterKm')}, ${arg('afterId')})
+      order by km, id offset 0
+    ) spaces
+    where ${timed ? mayBeFree(unit) : sql`true`} order by km, id limit ${arg('take')}`;
 }
 
-export interface Candidate {
-  id: string;
-  distanceKm: number;
+const statements = new Map<string, Statement<Candidate>>();
+
+/** A wide timed ring is planned anew each time, since the best join depends on how many spaces it holds. */
+function nearest(query: SearchQuery, timed: boolean, wide: boolean): Statement<Candidate> {
+  const name = ['nearest', Boolean(query.specialty), query.unit, timed, wide].join('_');
+  let read = statements.get(name);
+  if (!read) {
+    const fields = { ...(timed ? agendaColumns : cardColumns), distanceKm: sql<number>`km` };
+    const from = sql`(${nearestSql(query, timed, wide)}) nearest join spaces using (id) order by km, nearest.id`;
+    statements.set(name, (read = selection(name, fields, from)));
+  }
+  return read;
 }
 
-export type CandidateReader = (
-  after: Position,
-  outerKm: number,
-  take: number,
-) => Promise<Candidate[]>;
-
-/** Gives a function that reads the nearest candidates beyond a position and within a distance. */
+/** Gives a function that reads the nearest spaces worth asking core about, beyond a position and within a distance. */
 export function candidateReader(
   db: Db,
   query: SearchQuery,
   zone: string,
   window: Range | null,
   now: Date,
-): CandidateReader {
-  const { lat, lng, specialty, unit } = query;
-  const read = prepared(
-    db,
-    ['candidates', specialty && 'specialty', unit, window && 'timed'].join('_'),
-    () => {
-      const conditions: (SQL | undefined)[] = [
-        inRing,
-        specialty && sql`specialty = ${arg('specialty')}`,
-        unit && sql.raw(`price_${unit} is not null`),
-      ];
-      if (window) conditions.push(mayBeOpen, mayBeFree);
-      return db
-        .select({ id: spaces.id, distanceKm: distance })
-        .from(spaces)
-        .where(and(...conditions))
-        .orderBy(sql`2, 1`)
-        .limit(arg('take'));
-    },
-  );
+): (after: Position, outerKm: number, take: number) => Promise<Candidate[]> {
+  const { lat, lng, specialty } = query;
   const args = {
+    ...(window && agendaArgs(window, now)),
+    ...(window && prefilterArgs(query, zone, window)),
     lat,
     lng,
     cosLat: Math.cos((lat * Math.PI) / 180),
     specialty,
-    ...(window && timeArgs(query, zone, window, now)),
   };
-  return ([afterKm, afterId], outerKm, take) =>
-    read.execute({ ...args, ...boxAround(query, outerKm), afterKm, afterId, outerKm, take });
+  return ([afterKm, afterId], outerKm, take) => {
+    const read = nearest(query, window !== null, outerKm > WIDE_KM);
+    return read(db, { ...args, ...boxAround(query, outerKm), afterKm, afterId, outerKm, take });
+  };
 }

@@ -8,14 +8,9 @@ import { invalidField } from '@saleta/core/problem';
 import { DAY_MINUTES, minuteOf } from '@saleta/core/time/calendar';
 import type { Range } from '@saleta/core/time/ranges';
 import { readInstant } from '@saleta/core/time/zone';
-import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Db } from '../../db/client';
 import { type Position, readCursor, toPage } from '../../db/paging';
-import { arg, prepared } from '../../db/statements';
-import { spaces } from '../../db/tables/spaces';
-import { loadAgendas } from '../availability/agendas';
-import { cardColumns } from '../spaces/reading';
+import { agendaOf } from '../availability/agendas';
 import { type Candidate, candidateReader } from './candidates';
 
 const FIRST_RING_KM = 0.8;
@@ -34,29 +29,15 @@ function windowOf({ from, to }: SearchQuery, zone: string, now: Date): Range | n
   };
 }
 
-type Match = Omit<SearchResult, 'distanceKm'>;
-
-async function matchesAmong(
-  db: Db,
-  ids: string[],
+function resultFor(
+  candidate: Candidate,
   query: SearchQuery,
   window: Range | null,
   now: Date,
-): Promise<Match[]> {
-  if (ids.length === 0) return [];
-  if (!window)
-    return prepared(db, 'cards', () =>
-      db
-        .select(cardColumns)
-        .from(spaces)
-        .where(sql`id = any(${arg('ids')})`),
-    ).execute({ ids });
-  return (await loadAgendas(db, ids, window, now)).flatMap((agenda) => {
-    const slot = freeSlotInside(agenda, query, window, now);
-    return slot
-      ? Object.assign(agenda.space, { slot: viewOfSlot(agenda.space.timezone, slot) })
-      : [];
-  });
+): SearchResult | undefined {
+  if (!window || !('booked' in candidate)) return candidate;
+  const slot = freeSlotInside(agendaOf(candidate), query, window, now);
+  return slot && Object.assign(candidate, { slot: viewOfSlot(candidate.timezone, slot) });
 }
 
 const positionOf = ({ distanceKm, id }: Candidate): Position => [distanceKm, id];
@@ -80,32 +61,21 @@ export async function searchSpaces(
   while (results.length <= query.limit) {
     // The more candidates core has refused, the more are read at once.
     const take = Math.min(
-      query.limit + 1 - results.length + (window ? 4 + 2 * refused : 0),
+      query.limit + 1 - results.length + (window ? 2 + 2 * refused : 0),
       LARGEST_BATCH,
     );
     const candidates = await readCandidates(after, outerKm, take);
-    const matches = await matchesAmong(
-      db,
-      candidates.map(({ id }) => id),
-      query,
-      window,
-      now,
-    );
-    const matchById = new Map(matches.map((match) => [match.id, match]));
-
     for (const candidate of candidates) {
-      const match = matchById.get(candidate.id);
-      if (match?.status === 'published') results.push(Object.assign(match, candidate));
+      const result = resultFor(candidate, query, window, now);
+      if (result) results.push(result);
       else refused++;
       after = positionOf(candidate);
     }
     if (candidates.length === take) continue;
     if (outerKm >= query.radius) break;
     // The area that should hold a page, going by what this ring held, with room to spare.
-    outerKm = Math.min(
-      outerKm * 1.3 * Math.sqrt((query.limit + 1) / (results.length + 0.25)),
-      query.radius,
-    );
+    const growth = 1.4 * Math.sqrt((query.limit + 1) / (results.length + 0.25));
+    outerKm = Math.min(outerKm * growth, query.radius);
   }
   return toPage(results, query.limit, positionOf, (result) => result);
 }

@@ -1,4 +1,5 @@
 import zoneAt from '@photostructure/tz-lookup';
+import { shiftRange } from '@saleta/core/availability/candidates';
 import { maskOfHours } from '@saleta/core/availability/week-mask';
 import { LIMITS } from '@saleta/core/limits';
 import { Problem, invalidField } from '@saleta/core/problem';
@@ -49,6 +50,7 @@ export async function saveSpace(
       ...changes,
       timezone,
       openMask: maskOfHours(after.openingHours),
+      shiftTimes: after.shifts.map(shiftRange).map(({ start, end }) => `[${start},${end})`),
       geohash:
         after.lat === null || after.lng === null ? null : geohash.encode(after.lat, after.lng),
     })

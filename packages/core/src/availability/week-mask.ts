@@ -29,10 +29,29 @@ export function maskOfHours(hours: readonly OpeningHours[]): string {
   );
 }
 
-/** Null near a clock change, where elapsed and local half hours don't line up. */
-export function maskOfWindow(zone: string, window: Range): string | null {
+interface PlaceInWeek {
+  /** The half hours that the window touches. */
+  mask: string;
+  /** If the window lies within one date: where that begins, and its half hours outside the window. */
+  date?: { midnight: number; firstBit: number; restMask: string };
+}
+
+/** Null for a week or more, and near a clock change, where elapsed and local half hours don't line up. */
+export function placeInWeek(zone: string, window: Range): PlaceInWeek | null {
+  const length = window.end - window.start;
   const offset = offsetAt(zone, window.start - DAY_MINUTES);
-  if (offset !== offsetAt(zone, window.end + DAY_MINUTES)) return null;
-  const fromSunday = offset + weekdayOfDay(0) * DAY_MINUTES;
-  return maskOf([{ start: window.start + fromSunday, end: window.end + fromSunday }]);
+  if (length >= 7 * DAY_MINUTES || offset !== offsetAt(zone, window.end + DAY_MINUTES)) return null;
+
+  const start = (window.start + offset + weekdayOfDay(0) * DAY_MINUTES) % (7 * DAY_MINUTES);
+  const end = start + length;
+  const mask = maskOf([{ start, end }]);
+  const clock = start % DAY_MINUTES;
+  if (clock + length > DAY_MINUTES) return { mask };
+
+  const dayStart = start - clock;
+  const restMask = maskOf([
+    { start: dayStart, end: start },
+    { start: end, end: dayStart + DAY_MINUTES },
+  ]);
+  return { mask, date: { midnight: window.start - clock, firstBit: dayStart / STEP, restMask } };
 }
