@@ -16,7 +16,7 @@ export interface DevServer extends Server {
 export const inDevFolder = (path: string): string =>
   fileURLToPath(new URL(`../${path}`, import.meta.url));
 
-export const DEV_SETTINGS = {
+const DEV_SETTINGS = {
   AUTH_SECRET: 'a-secret-for-local-development-only',
   SMTP_URL: 'smtp://127.0.0.1:1025',
   MAIL_FROM: 'Saleta <saleta@example.com>',

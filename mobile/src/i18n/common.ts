@@ -5,7 +5,6 @@ export const common = {
     save: ['Save', 'Salvar'],
     saved: ['Saved', 'Salvo'],
     done: ['Done', 'Pronto'],
-    add: ['Add', 'Adicionar'],
     remove: ['Remove', 'Remover'],
     removed: ['Removed', 'Removido'],
     retry: ['Try again', 'Tentar de novo'],

@@ -1,4 +1,4 @@
-import type { User } from '@saleta/core/contracts/account';
+import { type User, user } from '@saleta/core/contracts/account';
 import type { Person } from '@saleta/core/contracts/fields';
 import { photoPath } from '@saleta/core/contracts/spaces';
 import { Problem } from '@saleta/core/problem';
@@ -64,35 +64,13 @@ export function refuseTakenEmail(error: unknown): never {
 
 const photoUrlOf = (key: string | null): string | null => key && photoPath(key, 'card');
 
+/** Parsing keeps only what the contract names. */
 export function viewOfAccount(account: Account): User {
-  const {
-    id,
-    email,
-    emailVerified,
-    name,
-    phone,
-    city,
-    bio,
-    language,
-    theme,
-    isHost,
-    notifications,
-  } = account;
-  return {
-    id,
-    email,
-    emailVerified,
-    name,
-    phone,
-    city,
-    bio,
-    language,
-    theme,
-    isHost,
-    notifications,
+  return user.parse({
+    ...account,
     photoUrl: photoUrlOf(account.photoKey),
     createdAt: account.createdAt.toISOString(),
-  };
+  });
 }
 
 export type PersonFacts = [id: string, name: string, photoKey: string | null, deleted: boolean];

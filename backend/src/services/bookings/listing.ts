@@ -12,7 +12,7 @@ import { viewColumns, viewOfBooking } from './reading';
 const now = sql`${arg('now')}::timestamptz`;
 
 /** Tabs go by the clock, as statuses do. The bounds on `start` only narrow the index scan. */
-export const IN_TAB: Record<Tab, SQL> = {
+const IN_TAB: Record<Tab, SQL> = {
   upcoming: sql`(${statusIn(['confirmed'])} and "end" > ${now} and start > ${now} - interval '2 days')`,
   pending: sql`(${statusIn(HOLD_STATUSES)} and expires_at > ${now})`,
   past: sql`(${statusIn(['completed', 'confirmed'])} and "end" <= ${now} and start < ${now})`,

@@ -28,7 +28,7 @@ export const cardColumns = {
   priceDay: spaces.priceDay,
 };
 
-export const ofHost = and(eq(spaces.hostId, arg('hostId')), isNull(spaces.deletedAt));
+const ofHost = and(eq(spaces.hostId, arg('hostId')), isNull(spaces.deletedAt));
 export const hostOrder = [spaces.createdAt, spaces.title, spaces.id];
 
 export async function getSpace(

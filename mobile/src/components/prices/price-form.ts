@@ -5,7 +5,7 @@ import type { Form } from '../../hooks/form';
 import { optionalPrice } from '../../lib/typed-numbers';
 
 /** A space's prices, with the three base prices as typed. */
-export const typedPrices = prices.extend({
+const typedPrices = prices.extend({
   priceHour: optionalPrice,
   priceShift: optionalPrice,
   priceDay: optionalPrice,

@@ -9,7 +9,7 @@ interface Zoned {
   date: string;
 }
 
-export const isDeviceZone = ({ utcOffset, date }: Zoned): boolean =>
+const isDeviceZone = ({ utcOffset, date }: Zoned): boolean =>
   utcOffset === -new Date(`${date}T12:00`).getTimezoneOffset();
 
 /** Names the space's time zone, if the device's clock reads otherwise on that date. */

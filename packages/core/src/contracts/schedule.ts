@@ -106,7 +106,7 @@ export type Rate = z.output<typeof rate>;
 
 export const rates = z.array(rate).max(LIMITS.rates).check(noPairs(ratesCollide, 'rates_overlap'));
 
-export const longBookingDiscount = z.object({
+const longBookingDiscount = z.object({
   fromHours: hourCount.min(2),
   percent: z.int().min(1).max(LIMITS.maxDiscountPercent),
 });

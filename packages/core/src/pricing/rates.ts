@@ -2,7 +2,7 @@ import { integers } from '../collections';
 import type { Rate, Unit } from '../contracts/schedule';
 import { DAY_MINUTES, clockOfMinutes, dateOfDay, dayOfDate, weekdayOfDay } from '../time/calendar';
 
-export const isDated = (rate: Rate): boolean => rate.fromDate !== undefined;
+const isDated = (rate: Rate): boolean => rate.fromDate !== undefined;
 
 const bandStart = (rate: Rate): string => rate.from ?? '00:00';
 const bandEnd = (rate: Rate): string => rate.to ?? '24:00';
