@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { APPEAR } from '../../theme/motion';
-import { SHADOWS } from '../../theme/tokens';
+import { COLUMN_WIDTH, SHADOWS } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { CircleAlert, CircleCheck } from '../ui/icons';
 import { Text } from '../ui/Text';
@@ -35,11 +35,11 @@ export function ToastHost(): ReactNode {
   return (
     <View
       role="status"
-      className="absolute inset-x-5 items-center"
-      style={{ top: top + 12, pointerEvents: 'none' }}
+      className="absolute inset-x-3 items-center"
+      style={{ top: top + 8, pointerEvents: 'none' }}
     >
       {message && (
-        <Animated.View entering={APPEAR} style={{ maxWidth: '100%' }}>
+        <Animated.View entering={APPEAR} style={{ width: '100%', maxWidth: COLUMN_WIDTH }}>
           <View
             className="flex-row items-center gap-2 rounded-card border border-line bg-card px-4 py-3"
             style={SHADOWS.floating}

@@ -1,5 +1,6 @@
 import { type Ref, useEffect, useEffectEvent } from 'react';
 import type { View } from 'react-native';
+import './sheet.css';
 
 let openSheets = 0;
 

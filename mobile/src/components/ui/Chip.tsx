@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { COLUMN_WIDTH } from '../../theme/tokens';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -37,8 +38,9 @@ export const Chips = ({ children }: { children: ReactNode }): ReactNode => (
   <View className="flex-row flex-wrap gap-2">{children}</View>
 );
 
-/** One line of chips that scrolls out to the screen's edges. */
+/** One line of chips that scrolls out to the screen's edges. In a wide window, where a mouse can't swipe, they wrap. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+  if (useWindowDimensions().width > COLUMN_WIDTH) return <Chips>{children}</Chips>;
   return (
     <ScrollView
       horizontal
