@@ -24,17 +24,24 @@ export function addJobSql(name: SQLWrapper, payload: SQLWrapper, runAt: SQL = sq
   return sql`(graphile_worker.add_job(${name}, ${payload}, run_at => ${runAt}, max_attempts => ${sql.raw(String(MAX_TRIES))})).id`;
 }
 
-const addJob = statement(
-  'add_job',
-  sql`select ${addJobSql(arg('name'), arg('payload'), sql`now() + make_interval(mins => ${arg('minutes')})`)}`,
+const addJobs = statement(
+  'add_jobs',
+  sql`select ${addJobSql(sql`name`, sql`payload`, sql`now() + make_interval(mins => ${arg('minutes')})`)}
+    from json_to_recordset(${arg('jobs')}) as job(name text, payload json)`,
 );
 
-/** Queues a job. Inside a transaction, the job exists only if that commits. */
-export async function enqueue<Name extends keyof Jobs>(
+export type Job = { [Name in keyof Jobs]: { name: Name; payload: Jobs[Name] } }[keyof Jobs];
+
+/** Queues jobs, all or none. Inside a transaction, they exist only if that commits. */
+export async function enqueueAll(db: Db, jobs: Job[], afterMinutes = 0): Promise<void> {
+  if (jobs.length > 0) await addJobs(db, { jobs: JSON.stringify(jobs), minutes: afterMinutes });
+}
+
+export function enqueue<Name extends keyof Jobs>(
   db: Db,
   name: Name,
   payload: Jobs[Name],
-  afterMinutes = 0,
+  afterMinutes?: number,
 ): Promise<void> {
-  await addJob(db, { name, payload: JSON.stringify(payload), minutes: afterMinutes });
+  return enqueueAll(db, [{ name, payload } as Job], afterMinutes);
 }

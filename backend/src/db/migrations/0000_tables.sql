@@ -346,6 +346,6 @@ CREATE INDEX "places_words" ON "places" USING gin (to_tsvector('simple', words))
 CREATE INDEX "streets_words" ON "streets" USING gin (to_tsvector('simple', words));--> statement-breakpoint
 CREATE INDEX "blocks_space" ON "blocks" USING btree ("space_id","end","start");--> statement-breakpoint
 CREATE INDEX "blocks_time" ON "blocks" USING btree ("end","start","space_id");--> statement-breakpoint
-CREATE INDEX "date_overrides_date" ON "date_overrides" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "date_overrides_open" ON "date_overrides" USING btree ("date","space_id") WHERE periods <> '[]';--> statement-breakpoint
 CREATE INDEX "spaces_host" ON "spaces" USING btree ("host_id","created_at");--> statement-breakpoint
 CREATE INDEX "time_away_host" ON "time_away" USING btree ("host_id","to_date");

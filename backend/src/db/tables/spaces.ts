@@ -78,7 +78,9 @@ export const dateOverrides = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.spaceId, table.date] }),
-    index('date_overrides_date').on(table.date),
+    index('date_overrides_open')
+      .on(table.date, table.spaceId)
+      .where(sql`periods <> '[]'`),
   ],
 );
 

@@ -21,12 +21,12 @@ export interface SpaceAgenda extends Agenda {
 
 /** A space's special hours and its host's time away, between the arguments `fromDate` and `toDate`. */
 export const closureColumns = {
-  overrides: sql<DateOverride[]>`(
-    select coalesce(json_agg(json_build_object('date', date, 'periods', periods)), '[]') from date_overrides
-    where space_id = spaces.id and date between ${arg('fromDate')} and ${arg('toDate')})`,
-  away: sql<DateRange[]>`(
-    select coalesce(json_agg(json_build_object('fromDate', from_date, 'toDate', to_date)), '[]') from time_away
-    where host_id = spaces.host_id and to_date >= ${arg('fromDate')} and from_date <= ${arg('toDate')})`,
+  overrides: sql<DateOverride[]>`to_json(array(
+    select json_build_object('date', date, 'periods', periods) from date_overrides
+    where space_id = spaces.id and date between ${arg('fromDate')} and ${arg('toDate')}))`,
+  away: sql<DateRange[]>`to_json(array(
+    select json_build_object('fromDate', from_date, 'toDate', to_date) from time_away
+    where host_id = spaces.host_id and to_date >= ${arg('fromDate')} and from_date <= ${arg('toDate')}))`,
 };
 
 export const agendaColumns = {

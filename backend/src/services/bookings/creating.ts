@@ -14,7 +14,7 @@ import { type Tx, transaction } from '../../db/client';
 import { arg, found, statement } from '../../db/statements';
 import { series, statusIn } from '../../db/tables/bookings';
 import { lockAccount } from '../accounts/users';
-import { loadAgenda } from '../availability/agendas';
+import { type SpaceAgenda, loadAgenda } from '../availability/agendas';
 import { slotTaken } from '../availability/offers';
 import { ensureThread } from '../chat/append';
 import { currentVersionOf } from '../legal/legal';
@@ -50,14 +50,14 @@ const readStanding = statement<{
   where guest_id = ${arg('guestId')} and ${statusIn(HOLD_STATUSES)} and expires_at > ${arg('now')} and position = 1`,
 );
 
-/** The order's slots, all free, read under the space's lock. */
-async function claimSlots(tx: Tx, order: Placement, starts: number[], now: Date): Promise<Slot[]> {
-  const agenda = await loadAgenda(
-    tx,
-    order.spaceId,
-    { start: Math.min(...starts), end: Math.max(...starts) + 1 },
-    now,
-  );
+/** The order's slots, all free in an agenda that was read under the space's lock. */
+async function claimSlots(
+  tx: Tx,
+  agenda: SpaceAgenda,
+  order: Placement,
+  starts: number[],
+  now: Date,
+): Promise<Slot[]> {
   const slots = slotsForOrder(agenda, order, starts, now);
   if (!slots && order.kind === 'series')
     throw new Problem('slot_taken', { dates: previewDates(agenda, order, starts, now) });
@@ -93,7 +93,11 @@ async function place(tx: Tx, { clock }: Context, order: Placement): Promise<stri
     .map((start) => readStart(space.timezone, start))
     .sort((a, b) => a - b);
   const weeksApart = weeksBetween(space.timezone, starts);
-  const slots = await claimSlots(tx, order, starts, now);
+  const [agenda, threadId] = await Promise.all([
+    loadAgenda(tx, space.id, { start: Math.min(...starts), end: Math.max(...starts) + 1 }, now),
+    ensureThread(tx, space, guestId, now),
+  ]);
+  const slots = await claimSlots(tx, agenda, order, starts, now);
   if (
     standing.holds >= LIMITS.holds ||
     (order.kind === 'series' && standing.seriesHolds >= LIMITS.seriesHolds)
@@ -109,8 +113,6 @@ async function place(tx: Tx, { clock }: Context, order: Placement): Promise<stri
       subtotal: sumOf(slots, ({ price }) => price.subtotal),
       total: sumOf(slots, ({ price }) => price.total),
     });
-  const threadId = await ensureThread(tx, space, guestId, now);
-
   const drafts = slots.map((slot, index): Steppable => ({
     id: randomUUID(),
     spaceId: space.id,

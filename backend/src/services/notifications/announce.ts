@@ -4,10 +4,11 @@ import { updateHeadline, updateText } from '@saleta/core/wording/booking-updates
 import { say } from '@saleta/core/wording/language';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { transaction } from '../../db/client';
+
 import { arg, found, prepared } from '../../db/statements';
 import { type MessageRow, messages, threads } from '../../db/tables/chat';
-import { type Notice, notify } from './notify';
+import { type Job, enqueueAll } from '../../jobs/queue';
+import { type Notice, deliveriesOf } from './notify';
 
 const columns = {
   message: messages,
@@ -60,24 +61,25 @@ function chatNotice({ message, spaceTitle, senderName, continuesRun }: Announced
 }
 
 /** Decides who hears of a new message or status change, and queues each push and mail by itself. */
-export function announceMessage(
+export async function announceMessage(
   { db }: Context,
   { messageId }: { messageId: string },
 ): Promise<void> {
-  return transaction(db, async (tx) => {
-    const row = found(
-      await prepared(tx, 'message_to_announce', () =>
-        tx
-          .select(columns)
-          .from(messages)
-          .innerJoin(threads, eq(threads.id, messages.threadId))
-          .where(eq(messages.id, arg('messageId'))),
-      ).execute({ messageId }),
-    );
-    const { update, senderId } = row.message;
-    for (const side of ['guest', 'host'] as const) {
-      if (update) await notify(tx, row[side], updateNotice(row, update, side));
-      else if (senderId && senderId !== row[side]) await notify(tx, row[side], chatNotice(row));
-    }
-  });
+  const row = found(
+    await prepared(db, 'message_to_announce', () =>
+      db
+        .select(columns)
+        .from(messages)
+        .innerJoin(threads, eq(threads.id, messages.threadId))
+        .where(eq(messages.id, arg('messageId'))),
+    ).execute({ messageId }),
+  );
+  const { update, senderId } = row.message;
+  const jobs: Job[] = [];
+  for (const side of ['guest', 'host'] as const) {
+    const notice = update ? updateNotice(row, update, side) : chatNotice(row);
+    if (update || (senderId && senderId !== row[side]))
+      jobs.push(...(await deliveriesOf(db, row[side], notice)));
+  }
+  await enqueueAll(db, jobs);
 }

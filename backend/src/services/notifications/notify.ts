@@ -2,10 +2,10 @@ import type { NotificationKind } from '@saleta/core/contracts/account';
 import { shorten } from '@saleta/core/text';
 import { type Language, say } from '@saleta/core/wording/language';
 import { eq, sql } from 'drizzle-orm';
-import type { Tx } from '../../db/client';
+import type { Db } from '../../db/client';
 import { arg, found, prepared } from '../../db/statements';
 import { users } from '../../db/tables/accounts';
-import { enqueue } from '../../jobs/queue';
+import type { Job } from '../../jobs/queue';
 
 export interface Notice {
   kind: NotificationKind;
@@ -22,12 +22,12 @@ const MAIL_FOOTER = [
   'Abra o Saleta para ver. Você pode desligar estes e-mails em Notificações, no app.',
 ] as const;
 
-/** Queues a notice on the channels that the user left on. Mail waits until her address is proved. */
-export async function notify(tx: Tx, userId: string, notice: Notice): Promise<void> {
-  if (!notice.push && !notice.email) return;
+/** The jobs that send a notice on the channels that the user left on. Mail waits until her address is proved. */
+export async function deliveriesOf(db: Db, userId: string, notice: Notice): Promise<Job[]> {
+  if (!notice.push && !notice.email) return [];
   const user = found(
-    await prepared(tx, 'get_recipient', () =>
-      tx
+    await prepared(db, 'get_recipient', () =>
+      db
         .select({
           email: users.email,
           emailVerified: users.emailVerified,
@@ -41,17 +41,20 @@ export async function notify(tx: Tx, userId: string, notice: Notice): Promise<vo
   );
   const wanted = user.notifications[notice.kind];
   const { title, body } = notice.word(user.language);
+  const jobs: Job[] = [];
   if (notice.push && wanted.push && user.hasDevice)
-    await enqueue(tx, 'send-push', {
-      userId,
-      title,
-      body: shorten(body, PUSH_BODY_LENGTH),
-      url: notice.url,
+    jobs.push({
+      name: 'send-push',
+      payload: { userId, title, body: shorten(body, PUSH_BODY_LENGTH), url: notice.url },
     });
   if (notice.email && wanted.email && user.email && user.emailVerified)
-    await enqueue(tx, 'send-mail', {
-      to: user.email,
-      subject: title,
-      text: `${body}\n\n${say(MAIL_FOOTER, user.language)}`,
+    jobs.push({
+      name: 'send-mail',
+      payload: {
+        to: user.email,
+        subject: title,
+        text: `${body}\n\n${say(MAIL_FOOTER, user.language)}`,
+      },
     });
+  return jobs;
 }

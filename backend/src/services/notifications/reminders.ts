@@ -4,13 +4,14 @@ import type { Context } from '../../context';
 import { type Tx, transaction } from '../../db/client';
 import { type BookingRow, bookings } from '../../db/tables/bookings';
 import { localTimesOfBooking } from '../bookings/reading';
-import { notify } from './notify';
+import { enqueueAll } from '../../jobs/queue';
+import { deliveriesOf } from './notify';
 
 const BATCH = 100;
 
-function remind(tx: Tx, booking: BookingRow): Promise<void> {
+async function remind(tx: Tx, booking: BookingRow): Promise<void> {
   const time = localTimesOfBooking(booking).localTime;
-  return notify(tx, booking.guestId, {
+  const jobs = await deliveriesOf(tx, booking.guestId, {
     kind: 'reminders',
     url: `/bookings/${booking.id}`,
     push: true,
@@ -24,6 +25,7 @@ function remind(tx: Tx, booking: BookingRow): Promise<void> {
       body: [booking.spaceTitle, booking.address].filter(Boolean).join(' · '),
     }),
   });
+  await enqueueAll(tx, jobs);
 }
 
 /** Clearing `remindAt` and queueing the reminder share a transaction, so each booking gets one. */

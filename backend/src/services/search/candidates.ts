@@ -25,8 +25,10 @@ function nearestSql({ specialty, unit }: SearchQuery, timed: boolean, wide: bool
     specialty && sql`specialty = ${arg('specialty')}`,
     unit && sells(unit),
   ];
-  if (timed) early.push(mayBeOpen(unit));
-  if (timed && wide) early.push(notAmongTheBlocked);
+  if (timed)
+    early.push(
+      wide ? sql`case when ${notAmongTheBlocked} then ${mayBeOpen(unit)} end` : mayBeOpen(unit),
+    );
   return sql`
     select id, km from (
       select * from (select id, timezone, open_mask, ${distance} as km from spaces where ${and(...early)} offset 0) in_box
