@@ -43,7 +43,10 @@ export async function createServer(
     app,
     context,
     async close() {
+      // A kept-alive connection that is busy now would otherwise stay open after its reply.
+      const closer = setInterval(() => app.server.closeIdleConnections(), 100);
       await app.close();
+      clearInterval(closer);
       await stopWorker();
       await context.db.$client.end();
     },

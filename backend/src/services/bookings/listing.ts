@@ -15,7 +15,7 @@ const now = sql`${arg('now')}::timestamptz`;
 const IN_TAB: Record<Tab, SQL> = {
   upcoming: sql`(${statusIn(['confirmed'])} and "end" > ${now} and start > ${now} - interval '2 days')`,
   pending: sql`(${statusIn(HOLD_STATUSES)} and expires_at > ${now})`,
-  past: sql`(${statusIn(['completed', 'confirmed'])} and "end" <= ${now} and start < ${now})`,
+  past: sql`(start < ${now} and (${statusIn(['completed'])} or ${statusIn(['confirmed'])} and "end" <= ${now}))`,
   cancelled: sql`(${statusIn(['cancelled', 'declined', 'expired'])} or expires_at <= ${now})`,
 };
 
