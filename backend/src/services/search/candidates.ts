@@ -40,7 +40,7 @@ function nearestSql({ specialty, unit }: SearchQuery, timed: boolean, wide: bool
 
 const statements = new Map<string, Statement<Candidate>>();
 
-/** A wide timed ring is planned anew each time, since the best join depends on how many spaces it holds. */
+/** One prepared statement for each shape of search. */
 function nearest(query: SearchQuery, timed: boolean, wide: boolean): Statement<Candidate> {
   const name = ['nearest', Boolean(query.specialty), query.unit, timed, wide].join('_');
   let read = statements.get(name);
