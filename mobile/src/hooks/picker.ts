@@ -2,7 +2,7 @@ import type { CalendarDay, SlotView } from '@saleta/core/contracts/availability'
 import type { Unit } from '@saleta/core/contracts/schedule';
 import type { Space } from '@saleta/core/contracts/spaces';
 import { LIMITS } from '@saleta/core/limits';
-import { unitsOnSale } from '@saleta/core/pricing/price';
+import { unitToShow, unitsOnSale } from '@saleta/core/pricing/price';
 import { addDays, dayOfDate, monthOfDate } from '@saleta/core/time/calendar';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
@@ -49,7 +49,7 @@ export function usePicking(space: Space, start: PickerStart): Picking {
   );
 
   const units = unitsOnSale(space);
-  const unit = units.find((sold) => sold === wishes.unit) ?? units[0] ?? 'hour';
+  const unit = unitToShow(space, wishes.unit) ?? 'hour';
   const kind = {
     unit,
     quantity: unit === 'hour' ? within(wishes.quantity ?? 1, space.minHours, space.maxHours) : 1,

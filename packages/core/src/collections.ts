@@ -21,3 +21,9 @@ export function integers(first: number, last: number): number[] {
 export function toggled<T>(items: readonly T[], item: T): T[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
+
+/** The first item for each key, in order. */
+export function uniqueBy<T>(items: readonly T[], keyOf: (item: T) => string | number): T[] {
+  const keys = items.map(keyOf);
+  return items.filter((item, index) => keys.indexOf(keyOf(item)) === index);
+}

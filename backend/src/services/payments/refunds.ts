@@ -2,7 +2,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { type Tx, transaction } from '../../db/client';
 import { type BookingRow, bookings, paymentIntents, refunds } from '../../db/tables/bookings';
-import { enqueue } from '../../jobs/queue';
+import { enqueue, enqueueAll } from '../../jobs/queue';
 import { eachInTurn } from '../../lib/each';
 import { lockSpace } from '../spaces/access';
 import { askGateway } from './gateway';
@@ -15,8 +15,11 @@ export async function oweRefunds(tx: Tx, rows: readonly BookingRow[], now: Date)
       : [],
   );
   if (owed.length === 0) return;
-  for (const { id } of await tx.insert(refunds).values(owed).returning())
-    await enqueue(tx, 'make-refund', { refundId: id });
+  const stored = await tx.insert(refunds).values(owed).returning();
+  await enqueueAll(
+    tx,
+    stored.map(({ id }) => ({ name: 'make-refund', payload: { refundId: id } })),
+  );
 }
 
 export async function makeRefund(

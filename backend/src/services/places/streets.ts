@@ -1,3 +1,4 @@
+import { uniqueBy } from '@saleta/core/collections';
 import type { Place } from '@saleta/core/contracts/search';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/client';
@@ -71,12 +72,10 @@ function ranked(rows: Row[], typed: string[], number: number | undefined): Place
         untyped(a.district) - untyped(b.district),
     )
     .map((row) => viewOfStreet(row, number));
-  return views
-    .filter(
-      (view, index) =>
-        views.findIndex(({ name, city }) => name === view.name && city === view.city) === index,
-    )
-    .slice(0, MAX_SUGGESTIONS);
+  return uniqueBy(views, ({ name, city }) => JSON.stringify([name, city])).slice(
+    0,
+    MAX_SUGGESTIONS,
+  );
 }
 
 /** Streets by name: in a CEP, in some municipalities, or anywhere. People mix up "rua" and "avenida", so that word only ranks. */

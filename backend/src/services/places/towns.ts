@@ -1,4 +1,4 @@
-import { leastBy } from '@saleta/core/collections';
+import { leastBy, uniqueBy } from '@saleta/core/collections';
 import type { Place } from '@saleta/core/contracts/search';
 import { type Point, boxAround, distanceKm } from '@saleta/core/geo';
 import { desc, sql } from 'drizzle-orm';
@@ -101,7 +101,5 @@ export async function busiestCities(db: Db): Promise<Place[]> {
     (await readClusters(db, {})).map((cluster) => townsWithin(db, cluster, 15)),
   );
   const cities = around.flatMap((towns) => leastBy(towns, ({ weight }) => -weight) ?? []);
-  return cities
-    .filter((city, index) => cities.findIndex(({ id }) => id === city.id) === index)
-    .map(viewOfTown);
+  return uniqueBy(cities, ({ id }) => id).map(viewOfTown);
 }

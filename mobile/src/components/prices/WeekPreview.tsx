@@ -1,7 +1,7 @@
 import { hoursOn } from '@saleta/core/availability/opening';
 import type { Unit } from '@saleta/core/contracts/schedule';
 import type { Space } from '@saleta/core/contracts/spaces';
-import { unitsOnSale } from '@saleta/core/pricing/price';
+import { unitToShow, unitsOnSale } from '@saleta/core/pricing/price';
 import { pricesOnDate } from '@saleta/core/pricing/week-preview';
 import { addDays, dayOfDate, eachDate } from '@saleta/core/time/calendar';
 import { type ReactNode, useState } from 'react';
@@ -26,7 +26,7 @@ export function WeekPreview({ draft }: { draft: Space }): ReactNode {
     isHoliday: (date: string) => holidays.some((holiday) => holiday.date === date),
   };
   const units = unitsOnSale(draft);
-  const unit = units.find((sold) => sold === wanted) ?? units[0];
+  const unit = unitToShow(draft, wanted);
   if (!unit) return null;
   if (draft.openingHours.length === 0)
     return (

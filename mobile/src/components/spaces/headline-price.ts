@@ -1,7 +1,7 @@
 import type { Unit } from '@saleta/core/contracts/schedule';
 import type { SearchResult } from '@saleta/core/contracts/search';
 import type { SpaceCard } from '@saleta/core/contracts/spaces';
-import { basePrice, unitsOnSale } from '@saleta/core/pricing/price';
+import { basePrice, unitToShow } from '@saleta/core/pricing/price';
 import { useWords } from '../../i18n/use-words';
 
 export type Listed = SpaceCard & Partial<SearchResult>;
@@ -17,8 +17,7 @@ export function useHeadlinePrice(
         amount: f.price(space.slot.total),
         per: t('space.totalFor', { times: f.times(space.slot) }),
       };
-    const units = unitsOnSale(space);
-    const unit = units.find((sold) => sold === wanted) ?? units[0];
+    const unit = unitToShow(space, wanted);
     return unit
       ? { amount: f.price(basePrice(space, unit) ?? 0), per: t(`perUnit.${unit}`) }
       : { amount: '', per: '' };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { uniqueBy } from '../collections';
 import { LIMITS } from '../limits';
 import { PUBLISH_NEEDS } from '../publishing';
 import { fold } from '../text';
@@ -51,10 +52,7 @@ function knownZone(typed: string): string | null {
 }
 
 const withoutRepeats = (names: string[]): string[] =>
-  names.filter(
-    (name, index) =>
-      name !== '' && names.findIndex((other) => fold(other) === fold(name)) === index,
-  );
+  uniqueBy(names, fold).filter((name) => name !== '');
 
 export const facility = line(60);
 

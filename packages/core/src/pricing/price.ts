@@ -25,6 +25,12 @@ export function basePrice(space: BasePrices, unit: Unit): number | null {
 export const unitsOnSale = (space: BasePrices): Unit[] =>
   UNITS.filter((unit) => basePrice(space, unit) !== null);
 
+/** The wanted unit if it is on sale, or else the first that is. */
+export function unitToShow(space: BasePrices, wanted: Unit | undefined): Unit | undefined {
+  const units = unitsOnSale(space);
+  return units.find((sold) => sold === wanted) ?? units[0];
+}
+
 /** Prices `quantity` units, each at the local time that `wallOfUnit` gives for its start. */
 export function priceUnits(
   space: Prices,
