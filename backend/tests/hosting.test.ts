@@ -107,6 +107,21 @@ test("the dashboard and calendar show a host's day", async () => {
   ]);
 });
 
+test('a crowded day says that it has more, and hides no later booking', async () => {
+  const { host, guest } = world;
+  const spaces = await Promise.all([1, 2, 3].map(() => host.publish({ cleaningMinutes: 0 })));
+  const later = await guest.bookAndPay(spaces[0], at('09:00'));
+  for (const space of spaces)
+    for (let hour = 11; hour < 18; hour++)
+      await guest.bookAndPay(space, at(`${hour}:00`, '2027-02-22'));
+
+  const { today, moreToday, next } = await host.get('/me/dashboard');
+  expect([today.length, moreToday, next.map(({ id }) => id)]).toEqual([20, true, [later.id]]);
+  await host.setClock('2027-02-22T15:00:00Z');
+  const atNoon = await host.get('/me/dashboard');
+  expect([atNoon.today.length, atNoon.moreToday, atNoon.next.length]).toEqual([18, false, 1]);
+});
+
 test("a booking belongs to the month of its start in its space's zone", async () => {
   const { host, guest } = world;
   await guest.bookAndPay(

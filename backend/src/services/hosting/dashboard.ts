@@ -1,3 +1,5 @@
+import { uniqueBy } from '@saleta/core/collections';
+import type { Booking } from '@saleta/core/contracts/bookings';
 import type { Dashboard } from '@saleta/core/contracts/hosting';
 import { monthOfDate } from '@saleta/core/time/calendar';
 import { localDateOf } from '@saleta/core/time/zone';
@@ -13,6 +15,8 @@ import { todayOfHost } from '../spaces/reading';
 const SHOWN = { requests: 10, today: 20, next: 5 };
 
 const openRequests = sql`host_id = ${arg('hostId')} and ${statusIn(['pending'])} and expires_at > ${arg('now')} and position = 1`;
+
+const afterDate = sql`host_id = ${arg('hostId')} and ${statusIn(['confirmed'])} and start > ${arg('now')} and local_date > ${arg('date')}`;
 
 const readProgress = statement<Dashboard['checklist'] & { requestCount: number }>(
   'host_progress',
@@ -30,7 +34,7 @@ export async function dashboardOf(context: Context, hostId: string): Promise<Das
   const { db } = context;
   const now = context.clock.now();
   const date = await todayOfHost(context, hostId);
-  const [figures, progress, requests, coming] = await Promise.all([
+  const [figures, progress, requests, soonest, later] = await Promise.all([
     figuresOfMonth(db, hostId, monthOfDate(date)),
     readProgress(db, { hostId, now }).then(found),
     prepared(db, 'open_requests', () =>
@@ -41,18 +45,31 @@ export async function dashboardOf(context: Context, hostId: string): Promise<Das
         .orderBy(bookings.expiresAt, bookings.start)
         .limit(SHOWN.requests),
     ).execute({ hostId, now }),
-    listBookings(context, hostId, { role: 'host', tab: 'upcoming', limit: SHOWN.today }),
+    listBookings(context, hostId, { role: 'host', tab: 'upcoming', limit: SHOWN.today + 1 }),
+    prepared(db, 'bookings_after_date', () =>
+      db
+        .select(viewColumns)
+        .from(bookings)
+        .where(afterDate)
+        .orderBy(bookings.start, bookings.id)
+        .limit(SHOWN.next),
+    ).execute({ hostId, now, date }),
   ]);
-  const today = coming.items.filter(
-    (booking) => booking.date <= localDateOf(booking.timezone, now),
+  // Her spaces may lie in several zones, so each booking is today's or not by its own clock.
+  const isToday = (booking: Booking): boolean => booking.date <= localDateOf(booking.timezone, now);
+  const coming = uniqueBy(
+    [...soonest.items, ...later.map((row) => viewOfBooking(row, hostId, now))],
+    ({ id }) => id,
   );
+  const today = coming.filter(isToday);
   return {
     ...figures,
     date,
     checklist: progress,
     requestCount: progress.requestCount,
     requests: requests.map((row) => viewOfBooking(row, hostId, now)),
-    today,
-    next: coming.items.filter((booking) => !today.includes(booking)).slice(0, SHOWN.next),
+    today: today.slice(0, SHOWN.today),
+    moreToday: today.length > SHOWN.today,
+    next: coming.filter((booking) => !isToday(booking)).slice(0, SHOWN.next),
   };
 }

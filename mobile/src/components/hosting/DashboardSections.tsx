@@ -68,7 +68,18 @@ export function SetupChecklist({
   );
 }
 
-export function Agenda({ requests, requestCount, today, next }: Dashboard): ReactNode {
+function TheRest({ tab }: { tab: 'pending' | 'upcoming' }): ReactNode {
+  const { t } = useWords();
+  return (
+    <Button
+      kind="link"
+      label={t('common.showMore')}
+      onPress={() => router.push(`/host/bookings?tab=${tab}`)}
+    />
+  );
+}
+
+export function Agenda({ requests, requestCount, today, moreToday, next }: Dashboard): ReactNode {
   const { t } = useWords();
   return (
     <>
@@ -78,13 +89,7 @@ export function Agenda({ requests, requestCount, today, next }: Dashboard): Reac
           aside={<Badge tone="warn" label={t('dashboard.pending', { count: requestCount })} />}
         >
           <BookingRows bookings={requests} />
-          {requestCount > requests.length && (
-            <Button
-              kind="link"
-              label={t('common.showMore')}
-              onPress={() => router.push('/host/bookings?tab=pending')}
-            />
-          )}
+          {requestCount > requests.length && <TheRest tab="pending" />}
         </Section>
       )}
       <Section
@@ -92,6 +97,7 @@ export function Agenda({ requests, requestCount, today, next }: Dashboard): Reac
         hint={today.length === 0 ? t('dashboard.nothingToday') : undefined}
       >
         <BookingRows bookings={today} />
+        {moreToday && <TheRest tab="upcoming" />}
       </Section>
       <Section
         title={t('bookings.tab.upcoming')}

@@ -39,6 +39,7 @@ const dashboard = z.object({
   requestCount: z.number(),
   requests: z.array(booking).describe('The most urgent first. A series appears once'),
   today: z.array(booking),
+  moreToday: z.boolean().describe('Whether today has more bookings than those given'),
   next: z.array(booking),
   checklist: z.object({
     profile: z.boolean(),
